@@ -1,0 +1,27 @@
+import { defineConfig } from 'vitest/config';
+
+const RULES_TESTS = '**/*.rules.test.js';
+const EMULATOR_TIMEOUTS = { testTimeout: 60_000, hookTimeout: 60_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'domain',
+          include: ['{domain,scripts,bench,dev}/**/*.test.js'],
+          testTimeout: 30_000,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['functions/**/*.test.js'],
+          exclude: [RULES_TESTS, '**/node_modules/**'],
+          ...EMULATOR_TIMEOUTS,
+        },
+      },
+      { test: { name: 'rules', include: [`functions/${RULES_TESTS}`], ...EMULATOR_TIMEOUTS } },
+    ],
+  },
+});
