@@ -1,0 +1,40 @@
+import { OperationError } from './OperationError.js';
+import { createSignature } from './signing.js';
+
+/**
+ * Reads a rolling-window counter in `transaction` and throws if it is full. Returns `recordUse`,
+ * which the caller invokes after its own reads. `key` defaults to the caller's user id.
+ */
+export async function checkRateLimit(
+  transaction,
+  context,
+  { name, limit, windowMs, key = context.userId, errorCode = 'RATE_LIMITED' }
+) {
+  const currentTime = context.clock.getTime();
+  const ref = context.db.doc(`rateLimits/${createSignature(context, name, key)}`);
+  const snapshot = await transaction.get(ref);
+  const useTimes = (snapshot.get('useTimes') ?? []).filter(time => time > currentTime - windowMs);
+  if (useTimes.length >= limit) {
+    throw new OperationError(errorCode, `rate limit name=${name} reached limit=${limit}`, {
+      retryAt: useTimes[0] + windowMs,
+    });
+  }
+  return function recordUse() {
+    transaction.set(ref, {
+      userId: context.userId ?? null,
+      useTimes: [...useTimes, currentTime],
+      deleteAt: new Date(currentTime + windowMs),
+    });
+  };
+}
+
+/** Counts one use against every entry of `rateLimits`, or against none if one is full. */
+export async function consumeRateLimits(context, rateLimits) {
+  await context.db.runTransaction(async transaction => {
+    const recorders = [];
+    for (const rateLimit of rateLimits) {
+      recorders.push(await checkRateLimit(transaction, context, rateLimit));
+    }
+    recorders.forEach(recordUse => recordUse());
+  });
+}
