@@ -65,5 +65,25 @@ service cloud.firestore {
     match /sacredCards/{cardId} {
       allow read: if isOwner(resource.data.viewerId);
     }
+
+    match /familyGroups/{groupId} {
+      allow read: if isActiveUser() && request.auth.uid in resource.data.viewerIds;
+    }
+
+    // viewerIds holds the seeker and the voters, and never the candidate.
+    match /proposals/{proposalId} {
+      // Leaving a group does not rewrite its closed proposals, so their readers are checked here.
+      function isInGroupSinceClosing(proposal) {
+        let group = get(/databases/$(database)/documents/familyGroups/$(proposal.groupId)).data;
+        return request.auth.uid in group.viewerIds
+          && (request.auth.uid == group.ownerUserId
+            || group.members[request.auth.uid].joinedAt <= proposal.closedAt);
+      }
+
+      allow read: if isActiveUser() && request.auth.uid in resource.data.viewerIds
+        && resource.data.status == 'open';
+      allow get: if isActiveUser() && request.auth.uid in resource.data.viewerIds
+        && isInGroupSinceClosing(resource.data);
+    }
   }
 }
