@@ -9,14 +9,14 @@ export default defineConfig({
       {
         test: {
           name: 'domain',
-          include: ['{domain,scripts,bench,dev}/**/*.test.js'],
+          include: ['{domain,scripts,dev}/**/*.test.js'],
           testTimeout: 30_000,
         },
       },
       {
         test: {
           name: 'server',
-          include: ['functions/**/*.test.js'],
+          include: ['{functions,bench}/**/*.test.js'],
           exclude: [RULES_TESTS, '**/node_modules/**'],
           ...EMULATOR_TIMEOUTS,
         },

@@ -31,8 +31,8 @@ export function findExecutable(commandNames, installHint) {
   return executablePath;
 }
 
-export async function isPortListening(port) {
-  const socket = net.connect(port, LOOPBACK_HOST);
+export async function isPortListening(port, host = LOOPBACK_HOST) {
+  const socket = net.connect(port, host);
   try {
     await once(socket, 'connect');
     return true;

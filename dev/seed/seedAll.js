@@ -1,0 +1,15 @@
+// Later seeds use the accounts of earlier ones, in this order: members, verification, interests,
+// family, chat, calls, places, Sacred Connect.
+const SEED_FUNCTIONS = [];
+
+/** Writes the sample data and returns the test logins. */
+export async function seedAll(backend) {
+  const accounts = {};
+  const logins = [];
+  for (const seedFeature of SEED_FUNCTIONS) {
+    const result = await seedFeature(backend, { accounts });
+    Object.assign(accounts, result?.accounts);
+    logins.push(...(result?.logins ?? []));
+  }
+  return logins;
+}

@@ -1,0 +1,61 @@
+import { getStackConfig } from '../../dev/stack/stackConfig.js';
+import { VARIANTS } from './variants.js';
+
+const APP_LOAD_TIMEOUT_MS = 180_000;
+const DEFAULT_PERMISSIONS = ['camera', 'microphone', 'clipboard-read', 'clipboard-write'];
+
+const variantByPage = new WeakMap();
+
+export function getPageVariant(page) {
+  return variantByPage.get(page) ?? VARIANTS.default;
+}
+
+// Runs in the browser. dev/app/index.js reads these globals.
+function setLaunchOptions({ portOffset, signInToken }) {
+  globalThis.TORAN_PORT_OFFSET = portOffset;
+  // After a reload, the app must restore the session itself.
+  if (signInToken && !sessionStorage.getItem('hasLaunched')) {
+    globalThis.TORAN_SIGN_IN_TOKEN = signInToken;
+    sessionStorage.setItem('hasLaunched', 'true');
+  }
+}
+
+// Runs in the browser. As on a phone, text and line heights scale, and icon glyphs do not.
+function scaleText(textScalePercent) {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(`
+    body, input, textarea { text-size-adjust: ${textScalePercent}% !important; }
+    [style*='Ionicons' i] { text-size-adjust: 100% !important; }
+  `);
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
+/** Returns a browser context that emulates a phone with the settings of `variant`. */
+export function createPhoneContext(browser, { variant = VARIANTS.default, permissions }) {
+  return browser.newContext({
+    viewport: variant.viewport,
+    colorScheme: variant.colorScheme,
+    locale: variant.locale,
+    timezoneId: 'Europe/London',
+    deviceScaleFactor: 2,
+    isMobile: true,
+    permissions: permissions ?? DEFAULT_PERMISSIONS,
+  });
+}
+
+/** Loads the app in `page`, signed in as `account` if one is given. */
+export async function loadApp(page, backend, { account, variant = VARIANTS.default, query }) {
+  const { appUrl, portOffset } = getStackConfig();
+  variantByPage.set(page, variant);
+
+  let signInToken;
+  if (account) {
+    await backend.db.doc(`users/${account.userId}`).update({ languageCode: variant.languageCode });
+    signInToken = await backend.auth.createCustomToken(account.userId);
+  }
+  await page.addInitScript(setLaunchOptions, { portOffset, signInToken });
+  await page.addInitScript(scaleText, variant.textScalePercent);
+  // A source file saved during the test must not reload the page.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
+  await page.goto(`${appUrl}/?${new URLSearchParams(query)}`, { timeout: APP_LOAD_TIMEOUT_MS });
+}
