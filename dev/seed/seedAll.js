@@ -1,6 +1,8 @@
+import { seedMembers } from './members.js';
+
 // Later seeds use the accounts of earlier ones, in this order: members, verification, interests,
 // family, chat, calls, places, Sacred Connect.
-const SEED_FUNCTIONS = [];
+const SEED_FUNCTIONS = [seedMembers];
 
 /** Writes the sample data and returns the test logins. */
 export async function seedAll(backend) {
