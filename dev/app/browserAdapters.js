@@ -1,0 +1,36 @@
+import { AppError } from '@toran/mobile/src/services/errors';
+import { Asset } from 'expo-asset';
+import { browserLocalPersistence } from 'firebase/auth';
+import { TextInput } from 'react-native';
+
+const fileService = {
+  async uploadFile({ uri, url, headers, onProgress }) {
+    const body = await (await fetch(uri)).blob();
+    const response = await fetch(url, { method: 'PUT', headers, body }).catch(() => null);
+    if (!response?.ok) throw new AppError('UPLOAD_FAILED');
+    onProgress?.(1);
+  },
+  deleteFile: async uri => URL.revokeObjectURL(uri),
+  readAssetText: async assetModule => (await fetch(Asset.fromModule(assetModule).uri)).text(),
+};
+
+const shareService = {
+  shareText: ({ message }) => navigator.clipboard.writeText(message),
+  async shareFile({ fileName, contents, mimeType }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([contents], { type: mimeType }));
+    link.download = fileName;
+    link.click();
+  },
+};
+
+// A browser cannot block screen capture.
+const screenCaptureGuard = { async preventCapture() {}, async allowCapture() {} };
+
+export const deviceAdapters = {
+  persistence: browserLocalPersistence,
+  fileService,
+  shareService,
+  screenCaptureGuard,
+  SheetTextInput: TextInput,
+};

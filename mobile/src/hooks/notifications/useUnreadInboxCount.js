@@ -1,0 +1,5 @@
+import { useUnreadItemIds } from './useInbox';
+
+export function useUnreadInboxCount() {
+  return useUnreadItemIds().length;
+}

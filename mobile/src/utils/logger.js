@@ -1,0 +1,3 @@
+export const logger = {
+  logWarning: (message, error) => console.warn(message, error),
+};
