@@ -21,7 +21,11 @@ export const suggestPlace = {
   async handleRequest({ name, category, address, geoHash }, context) {
     const { db, clock, userId } = context;
     // A retry has the same id, so it creates no second suggestion.
-    const suggestionId = createSignature(context, 'placeSuggestion', userId, geoHash, name);
+    const suggestionId = createSignature(
+      context,
+      'placeSuggestion',
+      `${userId}:${geoHash}:${name}`
+    );
     const ref = db.doc(`placeSuggestions/${suggestionId}`);
     const place = { name, category, address, ...roundPosition(decodePosition(geoHash)) };
 
