@@ -1,17 +1,19 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 
-/** Like React Navigation's `useIsFocused`, but true outside any screen, where that hook throws. */
+/** Like React Navigation's `useIsFocused`, but returns true outside a navigator. */
 export function useIsScreenFocused() {
-  const navigation = use(NavigationContext);
-  const subscribeToFocus = useCallback(
-    onChange => {
-      const unsubscribers = ['focus', 'blur'].map(event =>
-        navigation?.addListener(event, onChange)
-      );
-      return () => unsubscribers.forEach(unsubscribe => unsubscribe?.());
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    listener => {
+      const removeFocusListener = navigation?.addListener('focus', listener);
+      const removeBlurListener = navigation?.addListener('blur', listener);
+      return () => {
+        removeFocusListener?.();
+        removeBlurListener?.();
+      };
     },
     [navigation]
   );
-  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }

@@ -1,0 +1,123 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useContext, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { useRefreshControlProps } from '../hooks/useRefreshControlProps';
+import { createStyles } from '../styles/createStyles';
+import { ThemeScope, useTheme } from '../styles/ThemeProvider';
+
+const SCHEME_BY_BACKGROUND = { brand: 'brand', sacred: 'dark', dark: 'dark' };
+// Leaves room for a field's error message between the caret and the footer or keyboard.
+const CARET_MARGIN = 48;
+
+function LightStatusBar() {
+  return useIsScreenFocused() ? <StatusBar style="light" /> : null;
+}
+
+function ScrollingContent({ scrollRef, onRefresh, footerHeight, style, children }) {
+  const refreshControlProps = useRefreshControlProps(onRefresh);
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      bottomOffset={footerHeight + CARET_MARGIN}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
+      contentContainerStyle={style}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+function ScreenLayout({
+  header,
+  footer,
+  background,
+  isScrollable = true,
+  isPadded = true,
+  hasTopInset = true,
+  contentStyle,
+  style,
+  scrollRef,
+  onRefresh,
+  children,
+}) {
+  const { gradients, spacing } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const gradient = gradients[background];
+  // The tab bar is in the layout flow and already covers the bottom inset.
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const insetStyle = { paddingTop: hasTopInset ? insets.top : 0, paddingBottom: bottomInset };
+  const sharedContentStyle = [isPadded && styles.padded, contentStyle];
+
+  return (
+    <View style={[styles.screen, insetStyle, style]}>
+      {gradient && <LinearGradient colors={gradient} style={StyleSheet.absoluteFill} />}
+      {header}
+      {isScrollable ? (
+        <ScrollingContent
+          scrollRef={scrollRef}
+          onRefresh={onRefresh}
+          footerHeight={footer ? footerHeight : 0}
+          style={[styles.scrollingContent, sharedContentStyle]}
+        >
+          {children}
+        </ScrollingContent>
+      ) : (
+        <View style={[styles.fixedContent, sharedContentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: (tabBarHeight ?? bottomInset) + spacing.xs }}>
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, !gradient && styles.opaque]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+/**
+ * The frame of every screen: safe areas, a fixed `header`, content that scrolls clear of the
+ * keyboard, and a pinned `footer`. `background` is 'default', 'brand', 'sacred' or 'dark'.
+ */
+export function Screen({ background = 'default', ...layoutProps }) {
+  const scheme = SCHEME_BY_BACKGROUND[background];
+  return (
+    <ThemeScope scheme={scheme}>
+      {scheme && <LightStatusBar />}
+      <ScreenLayout background={background} {...layoutProps} />
+    </ThemeScope>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollingContent: { flexGrow: 1 },
+  fixedContent: { flex: 1 },
+  padded: {
+    gap: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.screen,
+  },
+  footer: {
+    gap: 10,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.lg,
+  },
+  opaque: { backgroundColor: colors.background },
+}));

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles } from '../styles/createStyles';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export function ScreenHeader({
+  title,
+  onBack,
+  backIcon = 'chevron-back',
+  hasBackButton = true,
+  hasBorder = false,
+  right,
+  children,
+  style,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.header, hasBorder && styles.bordered, style]}>
+      {hasBackButton && (
+        <IconButton
+          icon={backIcon}
+          label={backIcon === 'close' ? t('common.close') : t('common.back')}
+          onPress={() => (onBack ? onBack() : navigation.goBack())}
+          style={styles.backButton}
+        />
+      )}
+      <View style={styles.center}>
+        {children ??
+          (title ? (
+            <Text variant="subheading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+              {title}
+            </Text>
+          ) : null)}
+      </View>
+      {right ? (
+        <View style={[styles.right, right.type === IconButton && styles.iconAlignment]}>
+          {right}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.screen,
+  },
+  bordered: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  // Negative margins align an icon button's glyph, not its touch target, with the screen margin.
+  backButton: { marginLeft: -spacing.md, marginRight: spacing.xs },
+  iconAlignment: { marginRight: -spacing.md },
+  center: { flex: 1 },
+  right: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', marginLeft: spacing.sm },
+}));
