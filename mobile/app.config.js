@@ -1,0 +1,86 @@
+const englishCatalog = require('./src/locales/en.json');
+const { version } = require('./package.json');
+
+const LANGUAGE_CODES = ['en', 'hi', 'gu', 'pa', 'ta', 'si'];
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.toran';
+const BRAND_COLOR = '#A31D48';
+const { permissions } = englishCatalog;
+
+/** Returns the iOS permission prompts of one catalog. Android translates its own prompts. */
+function getLocaleStrings(languageCode) {
+  const catalog = require(`./src/locales/${languageCode}.json`);
+  const prompts = { ...permissions, ...catalog.permissions };
+  return {
+    ios: {
+      NSCameraUsageDescription: prompts.camera,
+      NSMicrophoneUsageDescription: prompts.microphone,
+      NSPhotoLibraryUsageDescription: prompts.photos,
+      NSLocationWhenInUseUsageDescription: prompts.location,
+    },
+  };
+}
+
+module.exports = {
+  name: 'Toran',
+  slug: 'toran',
+  scheme: 'toran',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/brand/icon.png',
+  locales: Object.fromEntries(LANGUAGE_CODES.map(code => [code, getLocaleStrings(code)])),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Keeps a call's audio running while the screen is locked.
+      UIBackgroundModes: ['audio'],
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // The session and cached chats must not reach a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/brand/adaptive-icon.png',
+      monochromeImage: './assets/brand/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-font',
+    'expo-image',
+    ['expo-localization', { supportedLocales: LANGUAGE_CODES }],
+    [
+      'expo-splash-screen',
+      { image: './assets/brand/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+    ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: permissions.camera,
+        microphonePermission: permissions.microphone,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-image-picker', { photosPermission: permissions.photos }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissions.location,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    '@config-plugins/react-native-webrtc',
+  ],
+};
