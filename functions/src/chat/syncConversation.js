@@ -1,0 +1,63 @@
+import { isDeepStrictEqual } from 'node:util';
+import { createMessagePreview } from '@toran/domain/chat';
+import { getPeerId } from '@toran/domain/pairId';
+
+import { queueNotification } from '../notifications/queueNotification.js';
+import { getConversationRef, getMessagesRef } from './conversations.js';
+import { calculateUnreadFields } from './unreadCounts.js';
+
+async function loadLastMessageFields(context, conversationId) {
+  const { docs } = await getMessagesRef(context, conversationId)
+    .orderBy('sentAt', 'desc')
+    .limit(1)
+    .get();
+  if (docs.length === 0) return {};
+
+  const { kind, senderId, body, sentAt, callKind = null, callState = null } = docs[0].data();
+  return {
+    lastMessageAt: sentAt.toMillis(),
+    lastMessage: { kind, senderId, preview: createMessagePreview(body), callKind, callState },
+  };
+}
+
+function notifyRecipients(transaction, context, conversation, { unreadCounts, unreadByIds }) {
+  const recipientIds = unreadByIds.filter(
+    userId => unreadCounts[userId] > (conversation.unreadCounts[userId] ?? 0)
+  );
+  for (const recipientId of recipientIds) {
+    queueNotification(transaction, context, {
+      recipientId,
+      type: 'messageReceived',
+      eventId: conversation.matchId,
+      aboutUserId: getPeerId(conversation.participantIds, recipientId),
+      params: { conversationId: conversation.matchId },
+    });
+  }
+}
+
+/** Derives a conversation's list row from its messages. Delivery does not depend on this trigger. */
+export const syncConversation = {
+  document: 'conversations/{conversationId}/messages/{messageId}',
+  event: 'created',
+
+  async handleEvent({ params: { conversationId } }, context) {
+    const conversationRef = getConversationRef(context, conversationId);
+
+    await context.db.runTransaction(async transaction => {
+      const conversation = (await transaction.get(conversationRef)).data();
+      if (!conversation?.visibleToIds.length) return;
+
+      const [lastMessageFields, unreadFields] = await Promise.all([
+        loadLastMessageFields(context, conversationId),
+        calculateUnreadFields(context, conversation),
+      ]);
+      const changes = { ...lastMessageFields, ...unreadFields };
+      if (isDeepStrictEqual({ ...conversation, ...changes }, conversation)) return;
+
+      transaction.update(conversationRef, changes);
+      if (conversation.status === 'active') {
+        notifyRecipients(transaction, context, conversation, unreadFields);
+      }
+    });
+  },
+};
