@@ -1,0 +1,28 @@
+import { configure } from '@testing-library/react-native';
+import { shutDownApp } from './appLifecycle.js';
+import { deviceState, resetDeviceState } from './simulatedDevice.js';
+
+const { fetch: nodeFetch, ...networkClasses } = globalThis.testHost.networkGlobals;
+
+function fetchIfOnline(...fetchArguments) {
+  return deviceState.isOnline
+    ? nodeFetch(...fetchArguments)
+    : Promise.reject(new TypeError('Network request failed'));
+}
+
+Object.entries({ ...networkClasses, fetch: fetchIfOnline }).forEach(([name, value]) => {
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+});
+
+// The app updates whenever the emulators respond, so its updates cannot all be wrapped in act().
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act(')) logError(message, ...details);
+};
+
+configure({ asyncUtilTimeout: 20_000 });
+
+afterEach(async () => {
+  await shutDownApp();
+  resetDeviceState();
+});
