@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from './src/createApp';
+import { createWebRtcCallService } from './src/services/calls/createWebRtcCallService';
+import { nativeCallAdapters } from './src/services/calls/nativeCallAdapters';
 import { deviceAdapters } from './src/services/device/deviceAdapters';
 import { localNotifier } from './src/services/device/localNotifier';
 import { createFirebaseServices } from './src/services/firebase';
@@ -16,6 +18,7 @@ registerRootComponent(
     ...firebase,
     ...adapters,
     pushService: createPushService({ db: firebase.db, notifier: localNotifier }),
+    callService: createWebRtcCallService({ ...firebase, ...nativeCallAdapters }),
     locationService: createLocationService(),
   })
 );

@@ -4,6 +4,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { getPorts, PROJECT_ID } from '../ports.js';
+import { createFakeCallService } from './createFakeCallService.js';
 import { createFakePushService } from './createFakePushService.js';
 
 /** Returns Firebase clients connected to the emulators, and the fakes that depend on them. */
@@ -18,5 +19,11 @@ export function createDevServices({ host, portOffset, persistence, appName }) {
   connectFirestoreEmulator(db, host, ports.firestore);
   connectFunctionsEmulator(functions, host, ports.functions);
 
-  return { auth, db, functions, pushService: createFakePushService({ db }) };
+  return {
+    auth,
+    db,
+    functions,
+    pushService: createFakePushService({ db }),
+    callService: createFakeCallService({ db, functions }),
+  };
 }

@@ -4,6 +4,7 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import { LOOPBACK_HOST } from '../ports.js';
+import { createBrowserCallService } from './createBrowserCallService.js';
 import { createDevLocationService } from './createDevLocationService.js';
 import { createDevServices } from './createDevServices.js';
 
@@ -22,6 +23,9 @@ const services = createDevServices({
 });
 if (globalThis.TORAN_SIGN_IN_TOKEN) {
   signInWithCustomToken(services.auth, globalThis.TORAN_SIGN_IN_TOKEN);
+}
+if (globalThis.TORAN_USE_WEBRTC) {
+  services.callService = createBrowserCallService(services);
 }
 
 registerRootComponent(

@@ -1,0 +1,42 @@
+import InCallManager from 'react-native-incall-manager';
+import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+
+const VIBRATION_PATTERN_MS = [0, 800, 1200];
+
+function VideoView({ stream, isMirrored, isInset, style }) {
+  // Android draws video on separate surfaces, which only zOrder stacks.
+  return (
+    <RTCView
+      streamURL={stream.toURL()}
+      mirror={isMirrored}
+      zOrder={isInset ? 1 : 0}
+      objectFit="cover"
+      style={style}
+    />
+  );
+}
+
+const audio = {
+  startRingtone: () => InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS),
+  stopRingtone: () => InCallManager.stopRingtone(),
+  stopRingback: () => InCallManager.stopRingback(),
+  setSpeaker: isSpeakerOn => InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+
+  start: ({ kind, isOutgoing }) =>
+    InCallManager.start({
+      media: kind === 'video' ? 'video' : 'audio',
+      ringback: isOutgoing ? '_DTMF_' : '',
+    }),
+
+  stop() {
+    InCallManager.stopRingtone();
+    InCallManager.stop();
+  },
+};
+
+/** The phone's side of `createWebRtcCallService`. */
+export const nativeCallAdapters = {
+  webRtc: { mediaDevices, MediaStream, RTCPeerConnection },
+  audio,
+  VideoView,
+};
