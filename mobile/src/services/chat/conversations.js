@@ -9,25 +9,33 @@ import {
   where,
 } from 'firebase/firestore';
 
-export function getConversationRef(db, conversationId) {
-  return doc(db, 'conversations', conversationId);
+import { subscribeToQuery } from '../subscriptions';
+
+function toListRow({ id, status, lastMessage, lastMessageAt, unreadCounts }) {
+  return { id, status, lastMessage, lastMessageAt, unreadCounts };
 }
 
-export function createConversationListQuery(db, { userId, rowCount }) {
-  return query(
+export function subscribeToConversations(db, { userId, rowCount }, onData, onError) {
+  const listQuery = query(
     collection(db, 'conversations'),
     where('visibleToIds', 'array-contains', userId),
     orderBy('lastMessageAt', 'desc'),
     limit(rowCount)
   );
+  return subscribeToQuery(listQuery, rows => onData(rows.map(toListRow)), onError);
 }
 
-/** The tab badge has its own query, because an unread conversation can be beyond the first page. */
-export function createUnreadConversationsQuery(db, userId) {
-  return query(
+/** The total has its own query, because an unread conversation can be beyond the first page. */
+export function subscribeToUnreadTotal(db, userId, onData, onError) {
+  const unreadQuery = query(
     collection(db, 'conversations'),
     where('unreadByIds', 'array-contains', userId),
     limit(MAX_UNREAD_COUNT)
+  );
+  return subscribeToQuery(
+    unreadQuery,
+    rows => onData(rows.reduce((total, row) => total + row.unreadCounts[userId], 0)),
+    onError
   );
 }
 
@@ -38,7 +46,7 @@ export function isConversationEndedError(error) {
 
 /** Resolves to false when the server cannot be reached, since the answer is then unknown. */
 export function hasConversationEnded(db, conversationId) {
-  return getDocFromServer(getConversationRef(db, conversationId)).then(
+  return getDocFromServer(doc(db, 'conversations', conversationId)).then(
     () => false,
     isConversationEndedError
   );

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+
+import { useSession } from '../../contexts/SessionContext';
+import { mergeMessages } from '../../services/chat/messageRows';
+import { useOperationMutation } from '../useOperationMutation';
+import { useOutboxEntries } from './useChatStore';
+import { useMessageHistory } from './useMessageHistory';
+
+function applyReaction(messages, { messageId, emoji }, userId) {
+  return messages.map(message =>
+    message.id === messageId
+      ? { ...message, reactions: { ...message.reactions, [userId]: emoji } }
+      : message
+  );
+}
+
+/**
+ * Extends `useMessageHistory` with the user's unconfirmed changes: queued messages and a pending
+ * reaction. `toggleReaction(message, emoji)` removes the reaction if it is already `emoji`.
+ */
+export function useMessages(chatStore, conversationId, { onReactionError }) {
+  const { userId } = useSession();
+  const historyQuery = useMessageHistory(chatStore, conversationId);
+  const allOutboxEntries = useOutboxEntries(chatStore);
+  const reaction = useOperationMutation('setMessageReaction', { onError: onReactionError });
+  const pendingReaction = reaction.isPending ? reaction.variables : null;
+  const history = historyQuery.data;
+
+  const messages = useMemo(() => {
+    const outboxEntries = allOutboxEntries.filter(entry => entry.conversationId === conversationId);
+    if (!history && outboxEntries.length === 0) return undefined;
+    const merged = mergeMessages({ history: history ?? [], outboxEntries, userId });
+    return pendingReaction ? applyReaction(merged, pendingReaction, userId) : merged;
+  }, [history, allOutboxEntries, conversationId, pendingReaction, userId]);
+
+  function toggleReaction(message, emoji) {
+    const nextEmoji = message.reactions?.[userId] === emoji ? null : emoji;
+    reaction.mutate({ conversationId, messageId: message.id, emoji: nextEmoji });
+  }
+
+  return { ...historyQuery, data: messages, toggleReaction };
+}
