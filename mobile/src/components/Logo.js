@@ -37,7 +37,7 @@ export function Logo({ size = 36, hasWordmark = false, style }) {
       </Svg>
       {hasWordmark && (
         <Text variant="title" allowFontScaling={false}>
-          {t('common.appName')}
+          {t('app.name')}
         </Text>
       )}
     </View>
