@@ -7,3 +7,11 @@ export function createPairId(userAId, userBId) {
 export function getPeerId(userIds, userId) {
   return userIds.find(id => id !== userId);
 }
+
+/** Returns the id in `pairId` that is not `userId`. */
+export function getPeerIdFromPairId(pairId, userId) {
+  const separatedLength = userId.length + 1;
+  return pairId.startsWith(`${userId}_`)
+    ? pairId.slice(separatedLength)
+    : pairId.slice(0, -separatedLength);
+}

@@ -21,7 +21,8 @@ function createInitialState(call) {
     isMicrophoneDenied: false,
     isCameraDenied: false,
     isPeerMuted: false,
-    isPeerCameraOn: false,
+    // Null until the peer has signalled.
+    isPeerCameraOn: null,
     localStream: null,
     remoteStream: null,
   };

@@ -1,0 +1,105 @@
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { ArchPhoto } from '../../components/ArchPhoto';
+import { Garland } from '../../components/Garland';
+import { Text } from '../../components/Text';
+import { useMemberSummary } from '../../hooks/useMemberSummaries';
+import { isCallLive } from '../../services/calls/callPhases';
+import { createStyles } from '../../styles/createStyles';
+import { CallBackdrop } from './CallBackdrop';
+import { CallControls } from './CallControls';
+import { CallNotices } from './CallNotices';
+import { CallStatus } from './CallStatus';
+import { SelfView } from './SelfView';
+
+const PORTRAIT_WIDTH_TO_WINDOW_HEIGHT = 0.2;
+
+function PeerHeading({ call, name, align, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.heading, style]}>
+      <Text variant="title" role="heading" align={align}>
+        {name}
+      </Text>
+      <CallStatus call={call} align={align} />
+    </View>
+  );
+}
+
+export function CallScreen({ call }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height: windowHeight } = useWindowDimensions();
+  const { data: peer } = useMemberSummary(call.peerId);
+  const name = peer?.firstName ?? t('calls.unknownPeer');
+  const isLive = isCallLive(call);
+  const isVideoShown = isLive && Boolean(call.isPeerCameraOn);
+  const isSelfViewShown = isLive && call.isCameraOn;
+
+  return (
+    <View style={styles.screen}>
+      <StatusBar style="light" />
+      <CallBackdrop
+        isVideoShown={isVideoShown}
+        remoteStream={call.remoteStream}
+        photo={peer?.photo}
+      />
+      <SafeAreaView style={styles.safeArea}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          {!isVideoShown && !isSelfViewShown && <Garland />}
+          <View style={styles.topRow}>
+            {isVideoShown && <PeerHeading call={call} name={name} style={styles.cornerHeading} />}
+            {isSelfViewShown && <SelfView call={call} />}
+          </View>
+          <View style={styles.center}>
+            {!isVideoShown && (
+              <>
+                <ArchPhoto
+                  photo={peer?.photo}
+                  name={name}
+                  width={Math.round(windowHeight * PORTRAIT_WIDTH_TO_WINDOW_HEIGHT)}
+                  outline="accent"
+                />
+                <PeerHeading call={call} name={name} align="center" />
+              </>
+            )}
+          </View>
+          <View style={styles.notices}>
+            {isLive && <CallNotices call={call} peerName={name} />}
+          </View>
+        </ScrollView>
+        <View style={styles.footer}>
+          <CallControls call={call} />
+        </View>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  safeArea: { flex: 1 },
+  content: { flexGrow: 1 },
+  topRow: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.screen,
+  },
+  center: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.screen,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.screen,
+  },
+  heading: { gap: spacing.xs, maxWidth: '100%' },
+  cornerHeading: { flex: 1 },
+  notices: { paddingHorizontal: spacing.screen },
+  footer: { padding: spacing.lg, paddingBottom: spacing.xxl },
+}));
