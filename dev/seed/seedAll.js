@@ -1,8 +1,9 @@
+import { seedInterests } from './interests.js';
 import { seedMembers } from './members.js';
 
 // Later seeds use the accounts of earlier ones, in this order: members, verification, interests,
 // family, chat, calls, places, Sacred Connect.
-const SEED_FUNCTIONS = [seedMembers];
+const SEED_FUNCTIONS = [seedMembers, seedInterests];
 
 /** Writes the sample data and returns the test logins. */
 export async function seedAll(backend) {

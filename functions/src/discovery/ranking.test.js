@@ -19,7 +19,7 @@ import { createRanker, selectTopRanks } from './ranking.js';
 
 const backend = useTestBackend();
 const getRandom = createRandom(7);
-const profiles = Array.from({ length: 600 }, () => generateProfile(getRandom, 7));
+const profiles = Array.from({ length: 1500 }, () => generateProfile(getRandom, 7));
 
 const filtersArbitrary = fc.record(
   {
@@ -103,7 +103,7 @@ test('paging reaches each of 1,700 nearby members among 100,000 once, in order',
     geoHash: 'gcpvj',
   };
   const population = Array.from({ length: 100000 }, (_value, index) => ({
-    ...profiles[index % 600],
+    ...profiles[index % profiles.length],
     ...eligibleFields,
     userId: `member-${index}`,
     geoHash: index < 1700 ? `gcpv${index % 10}` : 'dr5re',

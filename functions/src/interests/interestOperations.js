@@ -1,9 +1,4 @@
-import {
-  DECLINE_COOLDOWN_MS,
-  getInterestStatus,
-  INTEREST_LIFETIME_MS,
-  MAX_INTERESTS_PER_DAY,
-} from '@toran/domain/interests';
+import { getInterestStatus, MAX_INTERESTS_PER_DAY } from '@toran/domain/interests';
 import { documentIdSchema } from '@toran/domain/schemas';
 import { DAY_MS } from '@toran/domain/time';
 import { z } from 'zod';
@@ -13,7 +8,7 @@ import { createMatch } from '../core/matches.js';
 import { OperationError } from '../core/OperationError.js';
 import { checkRateLimit } from '../core/rateLimits.js';
 import { queueNotification } from '../notifications/queueNotification.js';
-import { getInterestRef, readPair, writeInterestAnswer } from './interestStore.js';
+import { getInterestRef, readPair, writeInterest, writeInterestAnswer } from './interestStore.js';
 import { assertPeerVisible, describeRelationship } from './relationship.js';
 
 const DAILY_LIMIT = {
@@ -47,29 +42,6 @@ function assertInterestAllowed({ state, contactKind, cooldownEndsAt }) {
   }
 }
 
-function writeInterest(transaction, context, toUserId) {
-  const fromUserId = context.userId;
-  const createdAt = context.clock.getTime();
-  const expiresAt = createdAt + INTEREST_LIFETIME_MS;
-  transaction.set(getInterestRef(context, fromUserId, toUserId), {
-    fromUserId,
-    toUserId,
-    status: 'sent',
-    createdAt,
-    expiresAt,
-    answeredAt: null,
-    // A decline in the last moment must still be enforceable for the whole cooldown.
-    deleteAt: new Date(expiresAt + DECLINE_COOLDOWN_MS),
-  });
-  // One item per sender, so withdrawing and sending again does not fill the recipient's inbox.
-  queueNotification(transaction, context, {
-    recipientId: toUserId,
-    type: 'interestReceived',
-    eventId: fromUserId,
-    aboutUserId: fromUserId,
-  });
-}
-
 function writeAcceptance(transaction, context, interest) {
   writeInterestAnswer(transaction, context, interest, 'accepted');
   const userIds = [interest.fromUserId, interest.toUserId];
@@ -95,7 +67,14 @@ export const sendInterest = {
       assertInterestAllowed(relationship);
       const recordUse = await checkRateLimit(transaction, context, DAILY_LIMIT);
       recordUse();
-      writeInterest(transaction, context, peerId);
+      writeInterest(transaction, context, { fromUserId: context.userId, toUserId: peerId });
+      // One item per sender, so withdrawing and sending again does not fill the recipient's inbox.
+      queueNotification(transaction, context, {
+        recipientId: peerId,
+        type: 'interestReceived',
+        eventId: context.userId,
+        aboutUserId: context.userId,
+      });
       return { matchId: null };
     });
   },

@@ -1,4 +1,8 @@
-import { createInterestId } from '@toran/domain/interests';
+import {
+  createInterestId,
+  DECLINE_COOLDOWN_MS,
+  INTEREST_LIFETIME_MS,
+} from '@toran/domain/interests';
 
 import { getExclusionsRef, parseExclusions } from '../core/exclusions.js';
 
@@ -38,6 +42,22 @@ export async function readPair(transaction, context, peerId) {
     sentInterest: sentInterest.data() ?? null,
     receivedInterest: receivedInterest.data() ?? null,
   };
+}
+
+/** Writes a pending interest, replacing an expired or declined one. */
+export function writeInterest(transaction, context, { fromUserId, toUserId }) {
+  const createdAt = context.clock.getTime();
+  const expiresAt = createdAt + INTEREST_LIFETIME_MS;
+  transaction.set(getInterestRef(context, fromUserId, toUserId), {
+    fromUserId,
+    toUserId,
+    status: 'sent',
+    createdAt,
+    expiresAt,
+    answeredAt: null,
+    // A decline at the moment of expiry must be enforceable for the whole cooldown.
+    deleteAt: new Date(expiresAt + DECLINE_COOLDOWN_MS),
+  });
 }
 
 /** Sets `status` ('accepted' or 'declined') on `interest`. */
