@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Field } from '../../../components/Field';
+import { TextField } from '../../../components/TextField';
+import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useFormField } from '../../../hooks/useFormField';
+import { createStyles } from '../../../styles/createStyles';
+import { ChoiceField } from './ChoiceField';
+
+const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
+
+/** The month is chosen by name, so day and month cannot be swapped in any country. */
+export function BirthDateField({ control }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMonthName } = useDateFormat();
+  const { value, onChange, error } = useFormField({ control, name: 'birthDateParts' });
+
+  function getPartProps(part) {
+    const label = t(`profileForm.birthDate.${part}`);
+    return { label, placeholder: label, isLabelHidden: true, value: value[part] };
+  }
+
+  return (
+    <Field
+      label={t('profileForm.birthDate.label')}
+      hint={t('profileForm.birthDate.hint')}
+      error={error}
+    >
+      <View style={styles.row}>
+        <TextField
+          {...getPartProps('day')}
+          inputMode="numeric"
+          autoComplete="birthdate-day"
+          onChangeText={day => onChange({ ...value, day })}
+          style={styles.day}
+        />
+        <ChoiceField
+          {...getPartProps('month')}
+          options={MONTHS.map(month => ({ value: month, label: formatMonthName(month) }))}
+          onChange={month => onChange({ ...value, month })}
+          style={styles.month}
+        />
+        <TextField
+          {...getPartProps('year')}
+          inputMode="numeric"
+          autoComplete="birthdate-year"
+          onChangeText={year => onChange({ ...value, year })}
+          style={styles.year}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  day: { flexGrow: 1, flexBasis: 72 },
+  month: { flexGrow: 3, flexBasis: 148 },
+  year: { flexGrow: 1, flexBasis: 88 },
+}));
