@@ -1,4 +1,5 @@
 import { useTestBackend } from '@toran/dev/backend/useTestBackend';
+import { createDiscoveryFixtures } from '@toran/dev/fixtures/discovery';
 import { DEFAULT_DISCOVER_FILTERS } from '@toran/domain/discoverFilters';
 import { DAY_MS } from '@toran/domain/time';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -8,6 +9,7 @@ import { deleteProfile } from '../core/profileStore.js';
 import { rebuildIndex } from './rebuildIndex.js';
 
 const backend = useTestBackend();
+const { callWithPeer, createMembers } = createDiscoveryFixtures(backend);
 let viewer;
 
 function discover(filters = {}, { account = viewer, cursor } = {}) {
@@ -19,16 +21,6 @@ function discover(filters = {}, { account = viewer, cursor } = {}) {
 
 function getNames(page) {
   return page.items.map(item => item.firstName);
-}
-
-async function createMembers(count) {
-  const members = [];
-  while (members.length < count) members.push(await backend.createMember());
-  return members;
-}
-
-function callWithPeer(name, member, peer) {
-  return backend.callOperation(member, name, { userId: peer.userId });
 }
 
 const SEPARATIONS = {

@@ -1,18 +1,10 @@
 import { useTestBackend } from '@toran/dev/backend/useTestBackend';
+import { createDiscoveryFixtures } from '@toran/dev/fixtures/discovery';
 import { DAY_MS, HOUR_MS } from '@toran/domain/time';
 import { describe, expect, test } from 'vitest';
 
 const backend = useTestBackend();
-
-async function createMembers(count, overrides) {
-  const members = [];
-  while (members.length < count) members.push(await backend.createMember(overrides));
-  return members;
-}
-
-function callWithPeer(name, member, peer) {
-  return backend.callOperation(member, name, { userId: peer.userId });
-}
+const { callWithPeer, createMembers } = createDiscoveryFixtures(backend);
 
 function getInterest(sender, recipient) {
   return backend.getDocument(`interests/${sender.userId}_${recipient.userId}`);

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/SkeletonGroup';
+import { TabHeader } from '../../components/TabHeader';
+import { useDiscover } from '../../hooks/discover/useDiscover';
+import { createStyles } from '../../styles/createStyles';
+import { useTheme } from '../../styles/ThemeProvider';
+import { DiscoverCard, useDiscoverCardHeight } from './DiscoverCard';
+import { FilterBar } from './FilterBar';
+import { FilterSheet } from './FilterSheet';
+import { VisibilityNotice } from './VisibilityNotice';
+
+function renderCard({ item }) {
+  return <DiscoverCard member={item} />;
+}
+
+function DiscoverSkeleton() {
+  const { radii, spacing } = useTheme();
+  const cardHeight = useDiscoverCardHeight();
+  return (
+    <SkeletonGroup style={{ gap: spacing.md }}>
+      <Skeleton height={cardHeight} radius={radii.photo} />
+      <Skeleton height={cardHeight} radius={radii.photo} />
+    </SkeletonGroup>
+  );
+}
+
+export function DiscoverScreen() {
+  const { t } = useTranslation();
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const { filters, setFilters, listProps } = useDiscover();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [draft, setDraft] = useState(filters);
+
+  function openFilters() {
+    setDraft(filters);
+    setIsSheetOpen(true);
+  }
+
+  function applyFilters() {
+    setFilters(draft);
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      isPadded={false}
+      header={<TabHeader title={t('tabs.discover')} />}
+      contentStyle={styles.content}
+    >
+      <FilterBar filters={filters} onOpenFilters={openFilters} />
+      <VisibilityNotice error={listProps.query.error} style={styles.notice} />
+      <PagedList
+        // Other filters start a new list at the top.
+        key={JSON.stringify(filters)}
+        {...listProps}
+        renderItem={renderCard}
+        gap={spacing.md}
+        skeleton={<DiscoverSkeleton />}
+        emptyState={
+          <EmptyState
+            icon="search"
+            title={t('discover.empty.title')}
+            message={t('discover.empty.message')}
+            actionLabel={t('discover.empty.action')}
+            onAction={openFilters}
+          />
+        }
+      />
+      <FilterSheet
+        isOpen={isSheetOpen}
+        draft={draft}
+        onChangeDraft={setDraft}
+        onApply={applyFilters}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { gap: 0 },
+  notice: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+}));

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Button } from '../../components/Button';
+import { Garland } from '../../components/Garland';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Screen } from '../../components/Screen';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { useMarkMatchSeen, useMatchPeer } from '../../hooks/interests/useMatches';
+import { useOwnAvatar } from '../../hooks/useOwnAvatar';
+import { createStyles } from '../../styles/createStyles';
+import { UnavailableMember } from '../discover/UnavailableMember';
+import { FamilyMarker } from '../family/FamilyMarker';
+import { MatchPortraits, useStepProgress } from './MatchPortraits';
+
+function MatchAnnouncement({ peer }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isHello = peer.relationship.contactKind !== 'interest';
+  return (
+    <>
+      <MatchPortraits ownAvatar={useOwnAvatar()} peer={peer} icon={isHello ? 'people' : 'heart'} />
+      <Text variant="display" align="center" role="heading">
+        {t(isHello ? 'match.helloTitle' : 'match.title')}
+      </Text>
+      <Text align="center" color="textSecondary">
+        {t('match.message', { name: peer.firstName })}
+      </Text>
+      <View style={styles.marker}>
+        <FamilyMarker userId={peer.userId} variant="onDark" />
+      </View>
+    </>
+  );
+}
+
+function MatchActions({ onOpenChat, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const progress = useStepProgress(2);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  return (
+    <Animated.View style={[styles.actions, fadeStyle]}>
+      <Button label={t('match.openChat')} onPress={onOpenChat} />
+      <Button variant="outline" label={t('interests.keepBrowsing')} onPress={onClose} />
+    </Animated.View>
+  );
+}
+
+export function MatchScreen({ navigation, route }) {
+  const { matchId } = route.params;
+  const styles = useStyles();
+  const { query, isUnavailable } = useMatchPeer(matchId);
+  useMarkMatchSeen(matchId);
+  if (isUnavailable) return <UnavailableMember />;
+
+  return (
+    <Screen
+      background="brand"
+      header={<Garland />}
+      contentStyle={styles.content}
+      footer={
+        <MatchActions
+          onOpenChat={() => navigation.replace('Conversation', { conversationId: matchId })}
+          onClose={() => navigation.goBack()}
+        />
+      }
+    >
+      <QueryBoundary query={query} skeleton={<Spinner />}>
+        {peer => <MatchAnnouncement peer={peer} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  marker: { flexDirection: 'row', justifyContent: 'center', marginTop: spacing.sm },
+  actions: { gap: spacing.md },
+}));
