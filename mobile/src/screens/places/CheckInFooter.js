@@ -1,0 +1,99 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Footnote } from '../../components/Footnote';
+import { Notice } from '../../components/Notice';
+import { useToast } from '../../components/ToastProvider';
+import { useSession } from '../../contexts/SessionContext';
+import { useCheckInMutation, usePresenceCheck } from '../../hooks/places/useCheckIns';
+import { CheckInChoiceSheet, listCheckInChoices } from './CheckInChoiceSheet';
+
+function LocationHint({ location, error, isCheckedIn }) {
+  const { t } = useTranslation();
+  if (location.isDenied) {
+    const label = location.permission.canAskAgain
+      ? 'places.location.useLocation'
+      : 'common.openSettings';
+    return (
+      <Notice
+        icon="location-outline"
+        message={t('places.checkIn.locationDenied')}
+        actionLabel={t(label)}
+        onAction={() => location.locateDevice()}
+      />
+    );
+  }
+  if (error?.code === 'LOCATION_APPROXIMATE') {
+    return (
+      <Notice
+        tone="error"
+        message={t('errors.LOCATION_APPROXIMATE')}
+        actionLabel={t('common.openSettings')}
+        onAction={location.openSettings}
+      />
+    );
+  }
+  if (error) return <ErrorNotice error={error} />;
+  return isCheckedIn ? null : <Footnote align="center" text={t('places.checkIn.explanation')} />;
+}
+
+/** The Check in button. It stays enabled at any distance, and a refusal says why. */
+export function CheckInFooter({ place, isCheckedIn, location }) {
+  const { t } = useTranslation();
+  const { profile } = useSession();
+  const { showToast } = useToast();
+  const [confirmedGeoHash, setConfirmedGeoHash] = useState(null);
+
+  const checkIn = useCheckInMutation('createCheckIn', {
+    onSuccess() {
+      setConfirmedGeoHash(null);
+      notificationAsync(NotificationFeedbackType.Success);
+      showToast(t(isCheckedIn ? 'places.checkIn.renewed' : 'places.checkIn.created'));
+    },
+  });
+  const presenceCheck = usePresenceCheck(place, {
+    onSuccess(geoHash) {
+      if (isCheckedIn || listCheckInChoices(profile).length === 1) {
+        checkIn.mutate({ placeId: place.id, geoHash });
+      } else {
+        setConfirmedGeoHash(geoHash);
+      }
+    },
+  });
+  const isChoosing = confirmedGeoHash !== null;
+
+  function startCheckIn() {
+    checkIn.reset();
+    presenceCheck.mutate();
+  }
+
+  return (
+    <>
+      <LocationHint
+        location={location}
+        error={isChoosing ? null : (presenceCheck.error ?? checkIn.error)}
+        isCheckedIn={isCheckedIn}
+      />
+      <Button
+        label={t(isCheckedIn ? 'places.checkIn.renew' : 'places.checkIn.action')}
+        icon="location"
+        variant={isCheckedIn ? 'tonal' : 'primary'}
+        disabled={location.isDenied}
+        isLoading={presenceCheck.isPending || (checkIn.isPending && !isChoosing)}
+        onPress={startCheckIn}
+      />
+      <CheckInChoiceSheet
+        isOpen={isChoosing}
+        onClose={() => setConfirmedGeoHash(null)}
+        onConfirm={choice =>
+          checkIn.mutate({ placeId: place.id, geoHash: confirmedGeoHash, ...choice })
+        }
+        isLoading={checkIn.isPending}
+        error={checkIn.error}
+      />
+    </>
+  );
+}
