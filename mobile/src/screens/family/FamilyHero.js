@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+
+import { PortraitTrio } from '../../components/PortraitTrio';
+import { Text } from '../../components/Text';
+import { createStyles } from '../../styles/createStyles';
+
+export function FamilyHero({ title, message, titleVariant = 'title', pictureWidth = 264 }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.hero}>
+      <PortraitTrio variant="family" width={pictureWidth} />
+      <View style={styles.texts}>
+        <Text variant={titleVariant} role="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  hero: { alignItems: 'center', gap: spacing.lg, paddingTop: spacing.sm },
+  texts: { alignSelf: 'stretch', gap: spacing.xs },
+}));
