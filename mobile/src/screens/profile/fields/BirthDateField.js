@@ -32,7 +32,6 @@ export function BirthDateField({ control }) {
         <TextField
           {...getPartProps('day')}
           inputMode="numeric"
-          autoComplete="birthdate-day"
           onChangeText={day => onChange({ ...value, day })}
           style={styles.day}
         />
@@ -45,7 +44,6 @@ export function BirthDateField({ control }) {
         <TextField
           {...getPartProps('year')}
           inputMode="numeric"
-          autoComplete="birthdate-year"
           onChangeText={year => onChange({ ...value, year })}
           style={styles.year}
         />

@@ -1,0 +1,100 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setOnline } from '@toran/dev/testing/deviceState';
+import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+
+import { createI18n } from '../../services/i18n';
+
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function openEditProfile(overrides) {
+  const { createPortraitMember } = await loadFixtures('media');
+  const account = await createPortraitMember(backend, 'woman-01', overrides);
+  const app = await renderApp({ account });
+  await pressControl('button', /settings/i);
+  await pressControl('button', 'Edit profile');
+  await screen.findByLabelText('A few words about you');
+  return { app, account, getProfile: () => backend.getDocument(`profiles/${account.userId}`) };
+}
+
+test('saving with the UI in Hindi sends enum values', async () => {
+  const { app, getProfile } = await openEditProfile();
+  await AsyncStorage.setItem('languageCode', 'hi');
+  const { t } = await createI18n();
+  await app.restart();
+  await pressControl('button', t('common.profileAndSettings'));
+  await pressControl('button', t('settings.editProfile'));
+
+  await pressControl('radio', t('profile.tradition.sikh'));
+  await pressControl('radio', t('profile.intent.friends'));
+  await pressControl('button', t('common.save'));
+
+  await screen.findByText(t('common.saved'));
+  expect(await getProfile()).toMatchObject({ tradition: 'sikh', intent: 'friends' });
+});
+
+test('leaving with unsaved changes asks first', async () => {
+  await openEditProfile();
+  fireEvent.changeText(screen.getByLabelText('A few words about you'), 'New bio');
+
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Keep editing');
+
+  expect(screen.getByLabelText('A few words about you')).toHaveDisplayValue('New bio');
+});
+
+test('an over-long bio is refused and kept', async () => {
+  await openEditProfile();
+  fireEvent.changeText(screen.getByLabelText('A few words about you'), 'a'.repeat(501));
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('Please check the answers marked above.')).toBeOnTheScreen();
+  expect(screen.getByText('501/500')).toBeOnTheScreen();
+});
+
+test('saving offline shows the cause and keeps the edit', async () => {
+  await openEditProfile();
+  fireEvent.changeText(screen.getByLabelText('A few words about you'), 'New bio');
+  await setOnline(false);
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText(/You.re offline\. /)).toBeOnTheScreen();
+  expect(screen.getByLabelText('A few words about you')).toHaveDisplayValue('New bio');
+});
+
+test('changing a verified name resets verification after a warning', async () => {
+  const { getProfile } = await openEditProfile();
+  await pressControl('button', /Name, birth date and gender/);
+  fireEvent.changeText(await screen.findByLabelText('First name'), 'Anju');
+
+  await pressControl('button', 'Save');
+  await pressControl('button', 'Save and verify again');
+
+  await screen.findByRole('heading', { name: 'Verification' });
+  expect(await getProfile()).toMatchObject({ firstName: 'Anju', verification: 'none' });
+});
+
+test('identity fields are read-only while verification is pending', async () => {
+  await openEditProfile({ verification: 'pending', birthDate: '1995-03-21' });
+
+  await pressControl('button', /Name, birth date and gender/);
+
+  expect(await screen.findByText('21 March 1995')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('First name')).toBeNull();
+});
+
+test('a photo can become the main photo without dragging', async () => {
+  const { account, getProfile } = await openEditProfile({ photoCount: 2 });
+  await pressControl('button', /^Photos/);
+
+  await pressControl('button', 'Photo 2');
+  await pressControl('button', 'Make main photo');
+
+  await waitFor(async () =>
+    expect((await getProfile()).photos[0].id).toBe(account.profile.photos[1].id)
+  );
+});
