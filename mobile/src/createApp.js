@@ -33,11 +33,9 @@ function SessionRoot() {
   return (
     <AccountProvider key={userId} userId={userId}>
       <SessionProvider renderLoading={props => <LaunchScreen {...props} />}>
-        <ToastProvider>
-          <OfflineBanner>
-            <RootNavigator />
-          </OfflineBanner>
-        </ToastProvider>
+        <OfflineBanner>
+          <RootNavigator />
+        </OfflineBanner>
       </SessionProvider>
     </AccountProvider>
   );
@@ -75,9 +73,11 @@ export function createApp(adapters) {
               <ServicesContext value={services}>
                 <ThemeProvider>
                   <AppErrorBoundary>
-                    <PendingRouteProvider>
-                      <SessionRoot />
-                    </PendingRouteProvider>
+                    <ToastProvider>
+                      <PendingRouteProvider>
+                        <SessionRoot />
+                      </PendingRouteProvider>
+                    </ToastProvider>
                   </AppErrorBoundary>
                 </ThemeProvider>
               </ServicesContext>

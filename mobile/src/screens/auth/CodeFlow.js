@@ -15,6 +15,7 @@ export function CodeFlow({
   verification,
   initialAddress = '',
   hasPasswordField,
+  autoFocus = true,
   heading,
   children,
 }) {
@@ -30,7 +31,7 @@ export function CodeFlow({
           channel={channel}
           codeDelivery={codeDelivery}
           defaultValues={{ address: codeDelivery.lastAddress ?? initialAddress }}
-          autoFocus={Boolean(heading)}
+          autoFocus={autoFocus}
         />
         {children}
       </>

@@ -8,6 +8,7 @@ import { CodeFlow } from './CodeFlow';
 /** Signs in with a phone or e-mailed code. `renderHeading(channel)` tops the address step. */
 export function CodeSignInForm({
   initialChannel = 'phone',
+  autoFocus,
   onBeforeSignIn,
   renderHeading,
   renderLinks,
@@ -22,6 +23,7 @@ export function CodeSignInForm({
       key={channel}
       channel={channel}
       verification={verification}
+      autoFocus={autoFocus}
       heading={renderHeading?.(channel)}
     >
       {renderLinks?.(channel)}
