@@ -104,7 +104,7 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['domain/**', 'functions/**', 'scripts/**', 'bench/**', 'e2e/**'],
+    files: ['domain/**', 'functions/**', 'scripts/**', 'bench/**', 'e2e/**', 'dev/**/*.test.js'],
     // Vitest helpers such as useTestBackend are not React hooks.
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },

@@ -34,3 +34,6 @@ export const deviceAdapters = {
   screenCaptureGuard,
   SheetTextInput: TextInput,
 };
+
+// On a phone a multiline TextInput grows with its text; a browser's textarea needs this rule.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');

@@ -1,5 +1,3 @@
-import { getPeerId } from './pairId.js';
-
 export const REACTION_EMOJIS = ['❤️', '😂', '🙏', '👍', '😮', '😢'];
 
 /** Maximum number of message ids in one `markMessagesRead` request. */
@@ -13,9 +11,4 @@ export const MESSAGE_PREVIEW_LENGTH = 120;
 /** Returns the first `MESSAGE_PREVIEW_LENGTH` code points of `body` on one line. */
 export function createMessagePreview(body) {
   return [...body.replace(/\s+/g, ' ')].slice(0, MESSAGE_PREVIEW_LENGTH).join('');
-}
-
-/** Returns the other participant's id, given a conversation id made by `createPairId`. */
-export function getConversationPeerId(conversationId, userId) {
-  return getPeerId(conversationId.split('_'), userId);
 }

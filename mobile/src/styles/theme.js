@@ -139,6 +139,7 @@ export const TYPOGRAPHY = {
   caption: { ...BODY, fontSize: 13, lineHeight: 18, color: 'textSecondary' },
   captionStrong: { ...BODY_STRONG, fontSize: 13, lineHeight: 18 },
   micro: { ...BODY_STRONG, fontSize: 12, lineHeight: 16 },
+  timestamp: { ...BODY, fontSize: 12, lineHeight: 16 },
 };
 
 function createNavigationTheme(colors, isDark) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { getConversationPeerId } from '@toran/domain/chat';
+import { getPeerIdFromPairId } from '@toran/domain/pairId';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
@@ -39,7 +39,7 @@ function useEndedConversationCleanup(chatStore, conversations) {
     const isOpen = navigation
       .getRootState()
       ?.routes.some(route => route.params?.conversationId === conversationId);
-    removeCachedMember(queryClient, getConversationPeerId(conversationId, userId));
+    removeCachedMember(queryClient, getPeerIdFromPairId(conversationId, userId));
     await chatStore.removeConversation(conversationId, { shouldKeepUnsent: isOpen });
   }
 
@@ -64,7 +64,7 @@ export function useChatSync() {
   const { data: chatStore } = useChatStoreQuery();
   const { data: conversations } = useConversations();
 
-  useMemberSummaries(conversations?.map(({ id }) => getConversationPeerId(id, userId)) ?? []);
+  useMemberSummaries(conversations?.map(({ id }) => getPeerIdFromPairId(id, userId)) ?? []);
   useOutboxConnection(chatStore?.outbox);
   useEndedConversationCleanup(chatStore, conversations);
 }

@@ -24,10 +24,15 @@ export function getDeliveryStatus(message) {
   return message.status ?? (message.readAt ? 'read' : 'sent');
 }
 
+/** Only a message that the server has can be replied or reacted to. */
+export function isDelivered(message) {
+  return ['sent', 'read'].includes(getDeliveryStatus(message));
+}
+
 function isSameGroup(earlier, later) {
   return (
     earlier?.kind === 'text' &&
-    later?.kind === 'text' &&
+    later.kind === 'text' &&
     earlier.senderId === later.senderId &&
     later.sentAt - earlier.sentAt <= MAX_GROUP_GAP_MS &&
     isSameDay(earlier.sentAt, later.sentAt)
@@ -51,7 +56,6 @@ export function createMessageRows(messages, { hasOlder }) {
       message,
       quotedMessage: messagesById.get(message.replyToId),
       isGroupStart: !isSameGroup(previous, message),
-      isGroupEnd: !isSameGroup(message, messages[index + 1]),
     };
     const isDayStart = previous ? !isSameDay(previous.sentAt, message.sentAt) : !hasOlder;
     const dayRow = { id: `day-${message.id}`, type: 'day', time: message.sentAt };

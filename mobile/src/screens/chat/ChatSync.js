@@ -1,0 +1,6 @@
+import { useChatSync } from '../../hooks/chat/useChatSync';
+
+export function ChatSync() {
+  useChatSync();
+  return null;
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useSession } from '../../contexts/SessionContext';
+import { createStyles } from '../../styles/createStyles';
+import { CallButtons } from '../calls/CallButtons';
+import { SafetySheet } from '../safety/SafetySheet';
+import { PeerAvatar, PeerName } from './PeerIdentity';
+
+export function ConversationHeader({ conversationId, peer, canSend }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { profile } = useSession();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openProfile = () => navigation.navigate('ProfileDetail', { userId: peer.userId });
+
+  const extraActions = [
+    !peer.isUnavailable && {
+      label: t('chat.menu.viewProfile'),
+      icon: 'person-outline',
+      onPress: openProfile,
+    },
+    canSend &&
+      profile.intent !== 'community' && {
+        label: t('chat.menu.propose'),
+        caption: t('chat.menu.proposeCaption'),
+        icon: 'people-outline',
+        onPress: () => navigation.navigate('Propose', { candidateUserId: peer.userId }),
+      },
+  ];
+  const buttons = (
+    <>
+      {canSend && <CallButtons conversationId={conversationId} />}
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('common.more')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ScreenHeader hasBorder right={buttons} style={styles.header}>
+        <Pressable
+          role="button"
+          aria-label={peer.name ?? t('chat.menu.viewProfile')}
+          accessibilityHint={t('chat.menu.viewProfile')}
+          disabled={peer.isUnavailable}
+          onPress={openProfile}
+          style={({ pressed }) => [styles.peer, pressed && styles.pressed]}
+        >
+          <PeerAvatar peer={peer} size={40} />
+          <PeerName peer={peer} variant="subheading" maxFontSizeMultiplier={1.2} />
+        </Pressable>
+      </ScreenHeader>
+      <SafetySheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        userId={peer.userId}
+        firstName={peer.name ?? t('chat.unknownMember')}
+        conversationId={conversationId}
+        isPeerDeleted={peer.isDeleted}
+        extraActions={extraActions}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ opacities, sizes, spacing }) => ({
+  header: { paddingRight: spacing.xs },
+  peer: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: sizes.touchTarget },
+  pressed: { opacity: opacities.pressed },
+}));

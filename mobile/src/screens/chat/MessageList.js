@@ -1,0 +1,166 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { IconButton } from '../../components/IconButton';
+import { Spinner } from '../../components/Spinner';
+import { Tag } from '../../components/Tag';
+import { useIncomingAnnouncement } from '../../hooks/chat/useIncomingAnnouncement';
+import { useQuoteJump } from '../../hooks/chat/useQuoteJump';
+import { useReadReceipts } from '../../hooks/chat/useReadReceipts';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { createMessageRows } from '../../services/chat/messageRows';
+import { createStyles } from '../../styles/createStyles';
+import { CallRow } from '../calls/CallRow';
+import { MessageRow } from './MessageRow';
+
+// Fraction of the list's height within which the list follows new messages.
+const FOLLOW_THRESHOLD = 0.2;
+const FOLLOWING_POSITION = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+};
+// Loading pages for a quote must not pull the list back to the latest message.
+const FIXED_POSITION = { startRenderingFromBottom: true };
+// Coverage of the viewport, not of the row, because a long message is taller than the screen.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 200 };
+
+const getRowId = row => row.id;
+const getRowType = row => row.type;
+
+function DaySeparator({ time }) {
+  const styles = useStyles();
+  return <Tag label={useDateFormat().formatDay(time)} style={styles.day} />;
+}
+
+function useScrollPosition(listRef, lastMessage) {
+  const [isAwayFromLatest, setIsAwayFromLatest] = useState(false);
+  const sendingId = lastMessage.status === 'sending' ? lastMessage.id : null;
+
+  useEffect(() => {
+    if (sendingId) listRef.current.scrollToEnd({ animated: true });
+  }, [listRef, sendingId]);
+
+  const handleScroll = useCallback(({ nativeEvent }) => {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    setIsAwayFromLatest(distance > layoutMeasurement.height * FOLLOW_THRESHOLD);
+  }, []);
+
+  return { isAwayFromLatest, handleScroll };
+}
+
+export function MessageList({
+  conversationId,
+  messagesQuery,
+  outbox,
+  peerName,
+  unreadCount,
+  onOpenMenu,
+  onReply,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatTime } = useDateFormat();
+  const listRef = useRef(null);
+  const { data: messages, hasOlder, isLoadingOlder, loadOlder } = messagesQuery;
+  const rows = useMemo(() => createMessageRows(messages, { hasOlder }), [messages, hasOlder]);
+  const { targetId, jumpToMessage } = useQuoteJump({ listRef, rows, loadOlder });
+  const { isAwayFromLatest, handleScroll } = useScrollPosition(listRef, messages.at(-1));
+  const setVisibleIds = useReadReceipts(conversationId, messages);
+  useIncomingAnnouncement(messages.at(-1), peerName);
+
+  // FlashList tracks visibility by index, so it misses a row that replaces another.
+  useEffect(() => listRef.current.recomputeViewableItems(), [rows]);
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }) => setVisibleIds(viewableItems.map(({ item }) => item?.id)),
+    [setVisibleIds]
+  );
+
+  function renderRow({ item: { type, time, message, quotedMessage, isGroupStart } }) {
+    if (type === 'day') return <DaySeparator time={time} />;
+    if (type === 'call') {
+      return (
+        <View style={styles.call}>
+          <CallRow message={message} timeLabel={formatTime(message.sentAt)} />
+        </View>
+      );
+    }
+    return (
+      <MessageRow
+        conversationId={conversationId}
+        message={message}
+        quotedMessage={quotedMessage}
+        peerName={peerName}
+        outbox={outbox}
+        isGroupStart={isGroupStart}
+        isHighlighted={message.id === targetId}
+        onOpenMenu={onOpenMenu}
+        onReply={onReply}
+        onQuotePress={jumpToMessage}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowId}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={targetId ? FIXED_POSITION : FOLLOWING_POSITION}
+        onStartReached={loadOlder}
+        onStartReachedThreshold={0.5}
+        onScroll={handleScroll}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      />
+      <ErrorNotice
+        error={messagesQuery.error}
+        onRetry={messagesQuery.refetch}
+        style={styles.error}
+      />
+      {/* Floats, because a list header that appears would shift the rows. */}
+      {isLoadingOlder && (
+        <View style={[styles.floating, styles.spinner]}>
+          <Spinner />
+        </View>
+      )}
+      {isAwayFromLatest && (
+        <IconButton
+          icon="chevron-down"
+          label={t('chat.scrollToLatest')}
+          variant="surface"
+          badgeCount={unreadCount}
+          onPress={() => listRef.current.scrollToEnd({ animated: true })}
+          style={[styles.floating, styles.scrollToLatest]}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  content: { paddingBottom: spacing.sm },
+  day: { alignSelf: 'center', marginTop: spacing.lg, marginBottom: spacing.xs },
+  call: { paddingHorizontal: spacing.screen },
+  error: { marginHorizontal: spacing.screen },
+  floating: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderRadius: radii.full,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  spinner: { top: spacing.md, alignSelf: 'center', padding: spacing.sm },
+  scrollToLatest: { right: spacing.screen + 3, bottom: spacing.screen },
+}));
