@@ -3,10 +3,18 @@ import { seedInterests } from './interests.js';
 import { seedMembers } from './members.js';
 import { seedPlaces } from './places.js';
 import { seedSacredConnect } from './sacredConnect.js';
+import { seedVerification } from './verification.js';
 
 // Later seeds use the accounts of earlier ones, in this order: members, verification, interests,
 // family, chat, calls, places, Sacred Connect.
-const SEED_FUNCTIONS = [seedMembers, seedInterests, seedFamily, seedPlaces, seedSacredConnect];
+const SEED_FUNCTIONS = [
+  seedMembers,
+  seedVerification,
+  seedInterests,
+  seedFamily,
+  seedPlaces,
+  seedSacredConnect,
+];
 
 /** Writes the sample data and returns the test logins. */
 export async function seedAll(backend) {

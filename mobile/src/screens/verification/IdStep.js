@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { ID_ASPECT_RATIO } from './CaptureFrame';
+import { CapturePreview } from './CapturePreview';
+import { Viewfinder } from './Viewfinder';
+
+export function IdStep({ documentType, capture, onChange, onBack, onContinue }) {
+  const { t } = useTranslation();
+  const layout = { title: t('verification.id.title'), step: 1, onBack };
+
+  if (capture) {
+    const instruction = {
+      title: t('verification.id.checkTitle'),
+      message: t('verification.id.checkMessage'),
+    };
+    return (
+      <CapturePreview
+        layout={layout}
+        capture={capture}
+        instruction={instruction}
+        onRetake={() => onChange(null)}
+        onAccept={onContinue}
+      />
+    );
+  }
+
+  const instruction = {
+    title:
+      documentType === 'passport' ? t('verification.id.fitPage') : t('verification.id.fitCard'),
+    message: t('verification.id.guidance'),
+  };
+  return (
+    <Viewfinder
+      layout={layout}
+      facing="back"
+      aspectRatio={ID_ASPECT_RATIO}
+      instruction={instruction}
+      onCapture={onChange}
+    />
+  );
+}

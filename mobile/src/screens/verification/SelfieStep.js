@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '../../components/ErrorState';
+import { Spinner } from '../../components/Spinner';
+import { useSelfiePose } from '../../hooks/verification/useSelfiePose';
+import { CameraLayout } from './CameraLayout';
+import { SELFIE_ASPECT_RATIO } from './CaptureFrame';
+import { CapturePreview } from './CapturePreview';
+import { Viewfinder } from './Viewfinder';
+
+function PoseViewfinder({ layout, onCapture }) {
+  const { t } = useTranslation();
+  const { data: pose, error, isFetching, refetch } = useSelfiePose();
+
+  if (!pose) {
+    return (
+      <CameraLayout {...layout}>
+        {isFetching ? <Spinner /> : <ErrorState error={error} onRetry={refetch} />}
+      </CameraLayout>
+    );
+  }
+  const instruction = {
+    title: t(`verification.pose.${pose.code}`),
+    message: t('verification.selfie.guidance'),
+  };
+  return (
+    <Viewfinder
+      layout={layout}
+      facing="front"
+      aspectRatio={SELFIE_ASPECT_RATIO}
+      instruction={instruction}
+      onCapture={picture => onCapture({ ...picture, pose })}
+    />
+  );
+}
+
+export function SelfieStep({ capture, onChange, onBack, onContinue }) {
+  const { t } = useTranslation();
+  const layout = { title: t('verification.selfie.title'), step: 2, onBack };
+  if (!capture) return <PoseViewfinder layout={layout} onCapture={onChange} />;
+
+  const instruction = {
+    title: t('verification.selfie.checkTitle'),
+    message: t(`verification.pose.${capture.pose.code}`),
+  };
+  return (
+    <CapturePreview
+      layout={layout}
+      capture={capture}
+      instruction={instruction}
+      onRetake={() => onChange(null)}
+      onAccept={onContinue}
+    />
+  );
+}

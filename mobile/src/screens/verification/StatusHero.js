@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { ArchFrame } from '../../components/ArchFrame';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { createStyles } from '../../styles/createStyles';
+import { useTheme } from '../../styles/ThemeProvider';
+
+export function StatusHero({ icon, tone = 'secondary', title, message }) {
+  const { tones } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.hero}>
+      <ArchFrame width={128} height={156} tone={tone} style={styles.arch}>
+        <Icon name={icon} size={58} color={tones[tone].foreground} />
+      </ArchFrame>
+      <Text variant="title" role="heading" align="center" aria-live="polite">
+        {title}
+      </Text>
+      <Text variant="secondary" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  hero: { gap: spacing.xs, paddingVertical: spacing.xs },
+  arch: { alignSelf: 'center', marginBottom: spacing.md },
+}));
