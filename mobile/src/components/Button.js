@@ -67,7 +67,7 @@ const useStyles = createStyles(({ opacities, radii, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     borderWidth: 1,
-    borderRadius: radii.full,
+    borderRadius: radii.button,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
   },

@@ -47,11 +47,11 @@ export function ScreenHeader({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: sizes.header,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.screen,
   },

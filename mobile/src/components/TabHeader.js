@@ -64,7 +64,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: 56,
+    minHeight: sizes.header,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.screen,
   },

@@ -15,7 +15,7 @@ const ERROR_TOAST_DURATION_MS = 6000;
 
 const ToastContext = createContext(null);
 
-// At the top, a toast covers neither the pinned buttons nor the keyboard.
+// Below the header, a toast covers neither the pinned buttons nor the keyboard.
 function Toast({ toast }) {
   const { durations } = useTheme();
   const styles = useStyles();
@@ -74,13 +74,13 @@ export function useToast() {
   return useContext(ToastContext);
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   layer: {
     position: 'absolute',
     left: 0,
     right: 0,
     alignItems: 'center',
-    paddingTop: spacing.sm,
+    paddingTop: sizes.header,
     paddingHorizontal: spacing.screen,
     pointerEvents: 'none',
   },

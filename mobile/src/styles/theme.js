@@ -109,8 +109,8 @@ const SHARED_TOKENS = {
     error: { background: 'errorTint', foreground: 'error' },
   },
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 },
-  radii: { sm: 10, input: 14, card: 20, photo: 26, full: 999 },
-  sizes: { touchTarget: 44, button: 52 },
+  radii: { sm: 10, input: 14, card: 20, photo: 26, button: 31, full: 999 },
+  sizes: { touchTarget: 44, button: 52, header: 56 },
   durations: { press: 100, short: 200, long: 300 },
   opacities: { disabled: 0.45, pressed: 0.6 },
   shadows: {

@@ -71,5 +71,5 @@ export function AccountSummary({ isMember }) {
 const useStyles = createStyles(({ spacing }) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

@@ -34,7 +34,6 @@ function VisibilitySwitch({ fieldName, icon }) {
   );
 }
 
-// Pausing ends family votes about this member, which resuming does not undo, so it asks first.
 function PauseSwitch() {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
