@@ -8,15 +8,6 @@ async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
-async function createPendingInterest() {
-  const [sender, recipient] = await fixtures.createCityMembers([
-    { firstName: 'Rohan' },
-    { firstName: 'Anjali' },
-  ]);
-  await fixtures.callWithPeer('sendInterest', sender, recipient);
-  return { sender, recipient };
-}
-
 async function dismissMatchScreen() {
   await screen.findByText('It’s a match');
   await pressControl('button', 'Keep browsing');
@@ -27,7 +18,7 @@ beforeAll(async () => {
 });
 
 test('acceptance check 4: accepting an interest gives both members a conversation', async () => {
-  const { sender, recipient } = await createPendingInterest();
+  const { sender, recipient } = await fixtures.createPendingInterest();
   await renderApp({ account: recipient });
   await pressControl('tab', /^Interests/);
 
@@ -55,7 +46,7 @@ test('a new interest appears in the open list and in the badge', async () => {
 });
 
 test('declining removes the card after a confirmation', async () => {
-  const { sender, recipient } = await createPendingInterest();
+  const { sender, recipient } = await fixtures.createPendingInterest();
   await renderApp({ account: recipient });
   await pressControl('tab', /^Interests/);
 
@@ -69,7 +60,7 @@ test('declining removes the card after a confirmation', async () => {
 });
 
 test('withdrawing while offline shows the cause in the sheet and keeps the interest', async () => {
-  const { sender } = await createPendingInterest();
+  const { sender } = await fixtures.createPendingInterest();
   await renderApp({ account: sender });
   await pressControl('tab', /^Interests/);
   await pressControl('tab', 'Sent');
