@@ -5,6 +5,28 @@ import { getStackConfig } from './dev/stack/stackConfig.js';
 
 const { appUrl, ports, portOffset } = getStackConfig();
 
+// This list replaces Playwright's own, so it repeats the entries that matter here.
+const DISABLED_FEATURES = [
+  // Background requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Browser behaviour that interferes with automation.
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'PaintHolding',
+  // Toolbar pages, which would start extra renderer processes for every test.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 function findChromium() {
   return (
     process.env.CHROMIUM_PATH ??
@@ -33,6 +55,7 @@ export default defineConfig({
         '--allow-loopback-in-peer-connection',
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
         '--disable-gpu',
         '--disable-quic',
         '--disable-sync',

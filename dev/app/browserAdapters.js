@@ -35,5 +35,9 @@ export const deviceAdapters = {
   SheetTextInput: TextInput,
 };
 
-// On a phone a multiline TextInput grows with its text; a browser's textarea needs this rule.
-document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+// A phone grows a multiline TextInput with its text, and detaches the screens of inactive tabs.
+const PHONE_BEHAVIOR_CSS = `
+  textarea { field-sizing: content }
+  [style*='z-index: -1'] [aria-hidden='true'] { visibility: hidden }
+`;
+document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_BEHAVIOR_CSS}</style>`);

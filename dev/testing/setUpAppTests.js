@@ -20,6 +20,12 @@ console.error = (message, ...details) => {
   if (!String(message).includes('not wrapped in act(')) logError(message, ...details);
 };
 
+// React Navigation's stack still uses this deprecated module.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager')) logWarning(message, ...details);
+};
+
 configure({ asyncUtilTimeout: 20_000 });
 
 afterEach(async () => {

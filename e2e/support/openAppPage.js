@@ -1,5 +1,9 @@
+import { createRequire } from 'node:module';
 import { getStackConfig } from '../../dev/stack/stackConfig.js';
 import { VARIANTS } from './variants.js';
+
+// mobile/ is not an ES module package, so Playwright compiles its files to CommonJS.
+const { TYPOGRAPHY } = createRequire(import.meta.url)('../../mobile/src/styles/theme.js');
 
 const APP_LOAD_TIMEOUT_MS = 180_000;
 const DEFAULT_PERMISSIONS = ['camera', 'microphone', 'clipboard-read', 'clipboard-write'];
@@ -20,13 +24,25 @@ function setLaunchOptions({ portOffset, signInToken }) {
   }
 }
 
-// Runs in the browser. As on a phone, text and line heights scale, and icon glyphs do not.
-function scaleText(textScalePercent) {
+// As on a phone, text scales up to the limit of its typography, and icon glyphs do not scale.
+function createTextScaleCss(textScalePercent) {
+  const limitRules = Object.values(TYPOGRAPHY)
+    .filter(({ maxFontScale }) => maxFontScale)
+    .map(({ fontSize, maxFontScale }) => {
+      const percent = Math.min(textScalePercent, Math.round(maxFontScale * 100));
+      return `[style*='font-size: ${fontSize}px'] { text-size-adjust: ${percent}% !important; }`;
+    });
+  return [
+    `body, input, textarea { text-size-adjust: ${textScalePercent}% !important; }`,
+    ...limitRules,
+    `[style*='Ionicons' i] { text-size-adjust: 100% !important; }`,
+  ].join('\n');
+}
+
+// Runs in the browser.
+function adoptStyleSheet(css) {
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(`
-    body, input, textarea { text-size-adjust: ${textScalePercent}% !important; }
-    [style*='Ionicons' i] { text-size-adjust: 100% !important; }
-  `);
+  styleSheet.replaceSync(css);
   document.adoptedStyleSheets.push(styleSheet);
 }
 
@@ -54,7 +70,7 @@ export async function loadApp(page, backend, { account, variant = VARIANTS.defau
     signInToken = await backend.auth.createCustomToken(account.userId);
   }
   await page.addInitScript(setLaunchOptions, { portOffset, signInToken });
-  await page.addInitScript(scaleText, variant.textScalePercent);
+  await page.addInitScript(adoptStyleSheet, createTextScaleCss(variant.textScalePercent));
   // A source file saved during the test must not reload the page.
   await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await page.goto(`${appUrl}/?${new URLSearchParams(query)}`, { timeout: APP_LOAD_TIMEOUT_MS });
