@@ -119,6 +119,8 @@ test('Discover states', async ({ backend, openApp }) => {
   await page.route('**/discover', route => releasePromise.then(() => route.abort()));
   await clickButton(page, 'Filters');
   const thumb = page.getByRole('slider', { name: 'Oldest age' });
+  // The capture waits for the sheet to stop moving.
+  await captureScreen(page, 'discover-filters-reopened');
   await thumb.hover();
   await page.mouse.down();
   await page.mouse.move(20, (await thumb.boundingBox()).y + 22, { steps: 10 });
@@ -194,4 +196,36 @@ test('My city as the home tab', async ({ backend, openApp }) => {
     'No one else',
     'discover-my-city-empty'
   );
+});
+
+test('own profile preview', async ({ backend, openApp }) => {
+  const t = getTranslator(VARIANTS.default);
+  const account = await createPortraitMember(backend, 'woman-01', JAIN_FIELDS);
+  const page = await openApp({ account });
+
+  await clickButton(page, 'Profile and settings');
+  await clickButton(page, t('settings.privacy.previewProfile'));
+  await captureWhenVisible(page, t('profileDetail.notice.self'), 'discover-profile-preview');
+});
+
+test('page limit of an unverified member', async ({ backend, openApp }) => {
+  const { account, peers, createMembers } = await createScenario(backend, {
+    verification: 'none',
+    intent: 'community',
+  });
+  const { cityId, photos } = peers[0].profile;
+  await createMembers(20, { ...MAN_FIELDS, firstName: 'Dev', cityId, photos });
+  for (let pageCount = 0; pageCount < 49; pageCount += 1) {
+    await backend.callOperation(account, 'listCityMembers');
+  }
+  const page = await openApp({ account });
+  await page.getByRole('button', { name: /^Rohan/ }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByRole('button', { name: 'Go to verification' })).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
+  await captureScreen(page, 'discover-page-limit');
 });

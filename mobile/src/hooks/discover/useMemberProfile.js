@@ -5,10 +5,6 @@ import { useOperationQuery } from '../useOperationQuery';
  * offline. `isUnavailable` means that the server refused it, so cached data must not be shown.
  */
 export function useMemberProfile(userId) {
-  const query = useOperationQuery(
-    'getProfile',
-    { userId },
-    { isPersisted: true, staleTime: 0, enabled: Boolean(userId) }
-  );
+  const query = useOperationQuery('getProfile', { userId }, { isPersisted: true, staleTime: 0 });
   return { query, isUnavailable: query.error?.code === 'MEMBER_UNAVAILABLE' };
 }

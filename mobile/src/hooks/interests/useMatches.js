@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { getPeerId } from '@toran/domain/pairId';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
@@ -10,9 +9,7 @@ import {
   RELATIONSHIP_OPERATIONS,
   subscribeToUnseenMatchIds,
 } from '../../services/interests/interestQueries';
-import { useMemberProfile } from '../discover/useMemberProfile';
 import { useIsOnline } from '../useIsOnline';
-import { useLiveDocument } from '../useLiveDocument';
 import { useLiveQuery } from '../useLiveQuery';
 import { useOperationMutation } from '../useOperationMutation';
 import { useStoredValue } from '../useStoredValue';
@@ -51,21 +48,4 @@ export function useMarkMatchSeen(matchId) {
     setSeenIds([...seenIds, matchId].slice(-MAX_SEEN_ID_COUNT));
     invalidateOperations(queryClient, ['discoverProfiles', ...RELATIONSHIP_OPERATIONS]);
   }, [matchId, seenIds, setSeenIds, queryClient]);
-}
-
-/** Queries the other member of a match. The result has the shape of `useMemberProfile`'s. */
-export function useMatchPeer(matchId) {
-  const { userId } = useSession();
-  const matchQuery = useLiveDocument(`matches/${matchId}`);
-  const peerId = matchQuery.data ? getPeerId(matchQuery.data.userIds, userId) : null;
-  const { query, isUnavailable } = useMemberProfile(peerId);
-  return {
-    query: peerId ? query : matchQuery,
-    // Rules refuse the read of a match that was deleted with an account.
-    isUnavailable:
-      isUnavailable ||
-      matchQuery.data === null ||
-      Boolean(matchQuery.data?.endedAt) ||
-      matchQuery.error?.code === 'permission-denied',
-  };
 }

@@ -2,18 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { TabHeader } from '../../components/TabHeader';
 import { useDiscover } from '../../hooks/discover/useDiscover';
-import { createStyles } from '../../styles/createStyles';
 import { useTheme } from '../../styles/ThemeProvider';
+import { BrowseList } from './BrowseList';
 import { DiscoverCard, useDiscoverCardHeight } from './DiscoverCard';
 import { FilterBar } from './FilterBar';
 import { FilterSheet } from './FilterSheet';
-import { VisibilityNotice } from './VisibilityNotice';
 
 function renderCard({ item }) {
   return <DiscoverCard member={item} />;
@@ -33,7 +31,6 @@ function DiscoverSkeleton() {
 export function DiscoverScreen() {
   const { t } = useTranslation();
   const { spacing } = useTheme();
-  const styles = useStyles();
   const { filters, setFilters, listProps } = useDiscover();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [draft, setDraft] = useState(filters);
@@ -49,15 +46,9 @@ export function DiscoverScreen() {
   }
 
   return (
-    <Screen
-      isScrollable={false}
-      isPadded={false}
-      header={<TabHeader title={t('tabs.discover')} />}
-      contentStyle={styles.content}
-    >
+    <Screen isScrollable={false} isPadded={false} header={<TabHeader title={t('tabs.discover')} />}>
       <FilterBar filters={filters} onOpenFilters={openFilters} />
-      <VisibilityNotice error={listProps.query.error} style={styles.notice} />
-      <PagedList
+      <BrowseList
         // Other filters start a new list at the top.
         key={JSON.stringify(filters)}
         {...listProps}
@@ -84,8 +75,3 @@ export function DiscoverScreen() {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  content: { gap: 0 },
-  notice: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
-}));

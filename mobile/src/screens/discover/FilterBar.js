@@ -13,8 +13,9 @@ export function FilterBar({ filters, onOpenFilters }) {
   const styles = useStyles();
   const activeCount = countActiveFilters(filters);
   const summaryLabels = [
-    formatDistanceFilter(t, filters.maxDistanceKm),
     filters.isMyCityOnly && t('discover.filters.myCityOnly'),
+    (!filters.isMyCityOnly || filters.maxDistanceKm !== null) &&
+      formatDistanceFilter(t, filters.maxDistanceKm),
     isAgeFiltered(filters) && formatAgeFilter(t, filters),
     ...filters.traditions.map(tradition => t(`profile.tradition.${tradition}`)),
     ...filters.diets.map(diet => t(`profile.diet.${diet}`)),

@@ -22,5 +22,5 @@ export function MemberName({ member, variant = 'section', badgeSize = 16 }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 }));

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -13,9 +12,9 @@ import { useCityMembers } from '../../hooks/discover/useDiscover';
 import { createStyles } from '../../styles/createStyles';
 import { RelationshipButton } from '../interests/RelationshipButton';
 import { CityPlaces } from '../places/CityPlaces';
+import { BrowseList } from './BrowseList';
 import { MemberRow } from './MemberRow';
 import { joinFacts } from './memberText';
-import { VisibilityNotice } from './VisibilityNotice';
 
 function CityMemberRow({ member }) {
   const { t } = useTranslation();
@@ -46,13 +45,12 @@ function MyCityList({ header }) {
 
   return (
     <Screen isScrollable={false} isPadded={false} header={header}>
-      <PagedList
+      <BrowseList
         {...listProps}
         renderItem={renderMember}
         hasDividers
         header={
           <View style={styles.listHeader}>
-            <VisibilityNotice error={listProps.query.error} />
             <CityPlaces />
             <SectionTitle
               title={t('myCity.people', { city })}
@@ -66,7 +64,7 @@ function MyCityList({ header }) {
             title={t('myCity.empty.title', { city })}
             message={t('myCity.empty.message')}
             actionLabel={t('myCity.empty.action')}
-            onAction={() => navigation.navigate('Tabs', { screen: 'Places' }, { pop: true })}
+            onAction={() => navigation.popTo('Tabs', { screen: 'Places' })}
           />
         }
       />

@@ -18,17 +18,27 @@ function FloatingHeader({ onBack, onOpenMenu }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { top }]}>
-      <IconButton icon="chevron-back" variant="surface" label={t('common.back')} onPress={onBack} />
-      {onOpenMenu && (
+    <>
+      <View style={[styles.statusBarBackdrop, { height: top }]} />
+      <View style={[styles.header, { top }]}>
         <IconButton
-          icon="ellipsis-horizontal"
+          icon="chevron-back"
           variant="surface"
-          label={t('common.more')}
-          onPress={onOpenMenu}
+          style={styles.button}
+          label={t('common.back')}
+          onPress={onBack}
         />
-      )}
-    </View>
+        {onOpenMenu && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            variant="surface"
+            style={styles.button}
+            label={t('common.more')}
+            onPress={onOpenMenu}
+          />
+        )}
+      </View>
+    </>
   );
 }
 
@@ -67,7 +77,18 @@ export function ProfileDetailScreen({ navigation, route }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  // Keeps the status bar legible over a photo and over scrolled text.
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    opacity: 0.7,
+    backgroundColor: colors.background,
+  },
+  button: { borderRadius: radii.full, boxShadow: shadows.raised },
   header: {
     position: 'absolute',
     left: spacing.screen,

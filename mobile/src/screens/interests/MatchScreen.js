@@ -1,3 +1,4 @@
+import { getPeerIdFromPairId } from '@toran/domain/pairId';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -8,7 +9,9 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
-import { useMarkMatchSeen, useMatchPeer } from '../../hooks/interests/useMatches';
+import { useSession } from '../../contexts/SessionContext';
+import { useMemberProfile } from '../../hooks/discover/useMemberProfile';
+import { useMarkMatchSeen } from '../../hooks/interests/useMatches';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { createStyles } from '../../styles/createStyles';
 import { UnavailableMember } from '../discover/UnavailableMember';
@@ -51,7 +54,8 @@ function MatchActions({ onOpenChat, onClose }) {
 export function MatchScreen({ navigation, route }) {
   const { matchId } = route.params;
   const styles = useStyles();
-  const { query, isUnavailable } = useMatchPeer(matchId);
+  const { userId } = useSession();
+  const { query, isUnavailable } = useMemberProfile(getPeerIdFromPairId(matchId, userId));
   useMarkMatchSeen(matchId);
   if (isUnavailable) return <UnavailableMember />;
 

@@ -2,6 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
 
+import { createApi } from '../../services/api';
+
 let fixtures;
 
 async function pressControl(role, name) {
@@ -79,12 +81,12 @@ test('a match screen whose report was lost does not replay after a restart', asy
   let isReportLost = true;
   const app = await renderApp({
     account: member,
-    services: ({ api }) => ({
+    services: ({ functions }) => ({
       api: {
         callOperation: (operation, input) =>
           operation === 'markMatchSeen' && isReportLost
             ? Promise.reject(new Error('markMatchSeen request was lost'))
-            : api.callOperation(operation, input),
+            : createApi(functions).callOperation(operation, input),
       },
     }),
   });
