@@ -4,8 +4,9 @@ import { projectPosition, unprojectPoint } from './mapProjection.js';
 export const MIN_ZOOM = 6;
 // About 9 km across a phone in England; beyond it the tiles have nothing more to show.
 export const MAX_TILE_ZOOM = 12;
-export const MAX_WORLD_ZOOM = 9;
-const MAX_FITTED_ZOOM = 11;
+export const MAX_WORLD_ZOOM = 8;
+const MIN_FITTED_ZOOM = 9;
+const MAX_FITTED_ZOOM = 11.5;
 const FITTED_RADIUS = 120;
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const EQUATOR_LENGTH_METERS = 40_075_017;
@@ -13,8 +14,17 @@ const SCALE_STEPS_KM = [200, 100, 50, 20, 10, 5, 2, 1];
 const MAX_SCALE_BAR_WIDTH = 90;
 const MAX_LABEL_COUNT = 14;
 const LABEL_SIZE = { height: 22, characterWidth: 8 };
-// A label that would cover a pin moves down or up by these distances.
-const LABEL_OFFSETS = [0, 28, -28, 44];
+// A label that would cover a pin takes the first free one of these `[x, y]` offsets.
+const LABEL_OFFSETS = [
+  [0, 0],
+  [0, 30],
+  [0, -30],
+  [-64, 0],
+  [64, 0],
+  [-48, -36],
+  [48, 36],
+  [0, 52],
+];
 
 function getWorldSize(zoom) {
   return WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
@@ -24,12 +34,12 @@ export function getMetersPerPixel({ lat, zoom }) {
   return (EQUATOR_LENGTH_METERS * Math.cos((lat * Math.PI) / 180)) / getWorldSize(zoom);
 }
 
-/** Returns the whole zoom level at which a circle of `radiusKm` around `center` is in view. */
+/** Returns the zoom level at which a circle of `radiusKm` around `center` is in view. */
 export function calculateFittedZoom(center, radiusKm) {
   const zoom = Math.log2(
     (getMetersPerPixel({ ...center, zoom: 0 }) * FITTED_RADIUS) / (radiusKm * 1000)
   );
-  return Math.max(MAX_WORLD_ZOOM, Math.min(MAX_FITTED_ZOOM, Math.round(zoom)));
+  return Math.max(MIN_FITTED_ZOOM, Math.min(MAX_FITTED_ZOOM, Math.round(zoom * 2) / 2));
 }
 
 /** Returns the camera that shows what `camera` shows after a scale about its centre and a move. */
@@ -102,7 +112,12 @@ export function layOutCityLabels(viewport, cities, obstacles) {
       width: (city.name.length + 2) * LABEL_SIZE.characterWidth,
       height: LABEL_SIZE.height,
     };
-    const boxes = LABEL_OFFSETS.map(offset => ({ city, x, y: y + offset, ...size }));
+    const boxes = LABEL_OFFSETS.map(([offsetX, offsetY]) => ({
+      city,
+      x: x + offsetX,
+      y: y + offsetY,
+      ...size,
+    }));
     const freeBox = boxes.find(
       box => !obstacles.some(obstacle => areBoxesOverlapping(box, obstacle))
     );

@@ -11,7 +11,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { useCheckInMutation, usePresenceCheck } from '../../hooks/places/useCheckIns';
 import { CheckInChoiceSheet, listCheckInChoices } from './CheckInChoiceSheet';
 
-function LocationHint({ location, error, isCheckedIn }) {
+function LocationHint({ location, error }) {
   const { t } = useTranslation();
   if (location.isDenied) {
     const label = location.permission.canAskAgain
@@ -37,7 +37,10 @@ function LocationHint({ location, error, isCheckedIn }) {
     );
   }
   if (error) return <ErrorNotice error={error} />;
-  return isCheckedIn ? null : <Footnote align="center" text={t('places.checkIn.explanation')} />;
+  // The explanation precedes the system prompt.
+  return location.permission?.status === 'undetermined' ? (
+    <Footnote align="center" text={t('places.checkIn.explanation')} />
+  ) : null;
 }
 
 /** The Check in button. It stays enabled at any distance, and a refusal says why. */
@@ -51,7 +54,7 @@ export function CheckInFooter({ place, isCheckedIn, location }) {
     onSuccess() {
       setConfirmedGeoHash(null);
       notificationAsync(NotificationFeedbackType.Success);
-      showToast(t(isCheckedIn ? 'places.checkIn.renewed' : 'places.checkIn.created'));
+      showToast(t('places.checkIn.done'));
     },
   });
   const presenceCheck = usePresenceCheck(place, {
@@ -75,7 +78,6 @@ export function CheckInFooter({ place, isCheckedIn, location }) {
       <LocationHint
         location={location}
         error={isChoosing ? null : (presenceCheck.error ?? checkIn.error)}
-        isCheckedIn={isCheckedIn}
       />
       <Button
         label={t(isCheckedIn ? 'places.checkIn.renew' : 'places.checkIn.action')}

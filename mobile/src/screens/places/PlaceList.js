@@ -85,7 +85,7 @@ export function PlaceList({ explorer, checkedInPlaceIds, header }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
-  header: { gap: spacing.xs },
+  header: { gap: spacing.sm },
   empty: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.md },
   suggestButton: { marginTop: spacing.lg },
 }));

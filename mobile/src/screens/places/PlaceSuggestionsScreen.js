@@ -37,7 +37,7 @@ function SuggestionCard({ suggestion, onDecide }) {
       <ListRow
         icon="map-outline"
         title={address}
-        caption={t('places.review.checkPin', { lat, lng })}
+        caption={t('places.review.checkPin', { latitude: lat, longitude: lng })}
         onPress={() => openInMaps(suggestion)}
       />
       <ButtonRow>

@@ -10,6 +10,7 @@ import { useDeviceLocation } from '../../hooks/places/useDeviceLocation';
 import { usePlaceExplorer } from '../../hooks/places/usePlaceExplorer';
 import { createStyles } from '../../styles/createStyles';
 import { CitySheet } from '../profile/CitySheet';
+import { SacredConnectBanner } from '../sacredConnect/SacredConnectBanner';
 import { CategoryChips } from './CategoryChips';
 import { CityResults } from './CityResults';
 import { LocationNotice } from './LocationNotice';
@@ -56,6 +57,7 @@ export function PlacesScreen() {
       ) : (
         <>
           <LocationNotice location={location} onCitySearch={() => setIsCitySheetOpen(true)} />
+          <SacredConnectBanner />
         </>
       )}
       <CategoryChips category={explorer.category} onChange={explorer.setCategory} />
@@ -92,7 +94,8 @@ export function PlacesScreen() {
           isLocating={location.isLocating}
           onCameraChange={setCamera}
           onLocate={location.permission?.status === 'granted' ? showOwnPosition : null}
-          style={{ top: searchHeight }}
+          top={searchHeight}
+          availableHeight={size.height - halfSheetHeight - searchHeight}
         />
         <PlaceListSheet
           ref={sheetRef}

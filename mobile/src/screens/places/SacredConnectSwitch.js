@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useToast } from '../../components/ToastProvider';
 import { useSession } from '../../contexts/SessionContext';
 import { useCheckInMutation } from '../../hooks/places/useCheckIns';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
@@ -22,6 +23,7 @@ function getWarningKey(profile, isTurningOn) {
 export function SacredConnectSwitch({ placeId, checkIn }) {
   const { t } = useTranslation();
   const { profile } = useSession();
+  const { showToast } = useToast();
   const requireVerification = useVerificationGate();
   const [requestedValue, setRequestedValue] = useState(null);
   const mutation = useCheckInMutation('setPlaceSacredConnect', {
@@ -31,6 +33,10 @@ export function SacredConnectSwitch({ placeId, checkIn }) {
 
   function requestChange(isTurningOn) {
     if (isTurningOn && !requireVerification()) return;
+    if (!checkIn) {
+      showToast(t('places.sacred.caption.notCheckedIn'));
+      return;
+    }
     mutation.reset();
     setRequestedValue(isTurningOn);
   }
@@ -44,7 +50,6 @@ export function SacredConnectSwitch({ placeId, checkIn }) {
         title={t('places.sacred.title')}
         caption={t(`places.sacred.caption.${getCaptionKey(profile, checkIn)}`)}
         value={checkIn?.isSacredConnectOn ?? false}
-        disabled={!checkIn}
         onValueChange={requestChange}
       />
       <ConfirmSheet

@@ -1,5 +1,5 @@
 export function formatDistance(t, distanceKm) {
-  return distanceKm < 1
+  return Math.round(distanceKm) === 0
     ? t('places.distanceUnderOneKm')
     : t('places.distance', { distanceKm: Math.round(distanceKm) });
 }

@@ -5,10 +5,22 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { createStyles } from '../../../styles/createStyles';
 
+// Three buttons, their gap and the legend below them.
+const COLUMN_HEIGHT = 170;
+
 /** The zoom buttons are the accessible alternative to the pinch gesture. */
-export function MapControls({ camera, maxZoom, isLocating, onCameraChange, onLocate, style }) {
+export function MapControls({
+  camera,
+  maxZoom,
+  isLocating,
+  onCameraChange,
+  onLocate,
+  top,
+  availableHeight,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const direction = { flexDirection: availableHeight < COLUMN_HEIGHT ? 'row' : 'column' };
 
   function changeZoom(zoomDelta) {
     const zoom = Math.max(MIN_ZOOM, Math.min(maxZoom, Math.round(camera.zoom + zoomDelta)));
@@ -16,8 +28,8 @@ export function MapControls({ camera, maxZoom, isLocating, onCameraChange, onLoc
   }
 
   return (
-    <View style={[styles.controls, style]}>
-      <View style={styles.group}>
+    <View style={[styles.controls, direction, { top }]}>
+      <View style={[styles.group, direction]}>
         <IconButton
           icon="add"
           label={t('places.map.zoomIn')}

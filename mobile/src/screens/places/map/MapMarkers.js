@@ -12,7 +12,7 @@ import { ICON_BY_CATEGORY } from '../CategoryTile';
 
 const PIN_SIZE = 44;
 const POSITION_DOT_SIZE = 20;
-const MIN_HALO_SIZE = 64;
+const MIN_HALO_SIZE = 96;
 const MAX_HALO_SIZE = 320;
 const LABEL_BOX = { width: 200, height: 20 };
 
@@ -83,14 +83,6 @@ export function MapMarkers({ viewport, pins, position, checkedInPlaceIds, onPinP
           </Text>
         </View>
       ))}
-      {pins.map(pin => (
-        <PlacePin
-          key={pin.key}
-          pin={pin}
-          isCheckedIn={pin.places.some(place => checkedInPlaceIds.includes(place.id))}
-          onPress={onPinPress}
-        />
-      ))}
       {positionPoint && (
         <View
           accessible
@@ -99,6 +91,14 @@ export function MapMarkers({ viewport, pins, position, checkedInPlaceIds, onPinP
           style={[getBoxStyle(positionPoint, POSITION_DOT_SIZE), styles.positionDot]}
         />
       )}
+      {pins.map(pin => (
+        <PlacePin
+          key={pin.key}
+          pin={pin}
+          isCheckedIn={pin.places.some(place => checkedInPlaceIds.includes(place.id))}
+          onPress={onPinPress}
+        />
+      ))}
     </>
   );
 }
@@ -118,8 +118,11 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
   checkedInPin: { backgroundColor: colors.primary },
   halo: {
     borderRadius: radii.full,
-    backgroundColor: colors.mapPosition,
-    opacity: 0.14,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.secondary,
+    backgroundColor: colors.secondaryTint,
+    opacity: 0.55,
     pointerEvents: 'none',
   },
   positionDot: {
