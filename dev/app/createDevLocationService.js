@@ -9,19 +9,20 @@ const OPTIONS_BY_LOCATION_STATE = {
   denied: { status: 'denied' },
   approximate: { isApproximate: true },
   'services-off': { areServicesEnabled: false },
+  'no-signal': { hasSignal: false },
 };
 
 function parsePosition(positionText) {
-  const [lat, lng] = positionText.split(',').map(Number);
+  const [lat, lng, accuracyMeters = 10] = positionText.split(',').map(Number);
   if (!Number.isFinite(lat) || !Number.isFinite(lng)) {
     throw new Error(`position="${positionText}"; expected "lat,lng", such as "52.6369,-1.1398"`);
   }
-  return { lat, lng };
+  return { lat, lng, accuracyMeters };
 }
 
 /**
  * Returns the device's location service, unless the launch URL selects a simulation with
- * `position=lat,lng` or `location=<key of OPTIONS_BY_LOCATION_STATE>`. On a phone, set
+ * `position=lat,lng[,accuracyMeters]` or `location=<key of OPTIONS_BY_LOCATION_STATE>`. On a phone, set
  * EXPO_PUBLIC_SIMULATED_POSITION instead.
  */
 export function createDevLocationService() {
