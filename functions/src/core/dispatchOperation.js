@@ -2,8 +2,15 @@ import { authorizeCaller } from './accessLevels.js';
 import { OperationError } from './OperationError.js';
 import { consumeRateLimits } from './rateLimits.js';
 
+// Firestore fails on a string with an unpaired surrogate, such as half of an emoji.
+function replaceUnpairedSurrogates(input) {
+  return JSON.parse(JSON.stringify(input), (key, value) =>
+    typeof value === 'string' ? value.toWellFormed() : value
+  );
+}
+
 function parseInput(name, inputSchema, input) {
-  const result = inputSchema.safeParse(input ?? {});
+  const result = inputSchema.safeParse(replaceUnpairedSurrogates(input ?? {}));
   if (result.success) return result.data;
 
   const issues = result.error.issues.map(({ path, message }) => ({
