@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -23,17 +24,24 @@ function getPhotoProblem({ photos }, { uploads }) {
 export function PhotosStep({ stepIndex, draftValues }) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useStepForm(stepIndex, draftValues);
+  const scrollRef = useRef(null);
   const ownPhotos = useOwnPhotos();
   const uploader = usePhotoUploads();
   const { createProfile, isPending, error } = useCreateProfile();
   const photoProblem = getPhotoProblem(ownPhotos, uploader);
   const isUploading = uploader.uploads.some(upload => !upload.error);
 
-  const submitForm = handleSubmit(values => {
+  function submitValues(values) {
     if (!photoProblem) {
       createProfile({ ...draftValues, ...values });
     }
-  });
+  }
+
+  function revealConsentErrors(errors) {
+    if (!photoProblem && !errors.bio) {
+      scrollRef.current.scrollToEnd();
+    }
+  }
 
   const footer = (
     <FormFooter
@@ -45,12 +53,12 @@ export function PhotosStep({ stepIndex, draftValues }) {
       label={t(isUploading ? 'photos.uploading' : 'onboarding.photos.submit')}
       disabled={isUploading}
       isLoading={isPending}
-      onPress={submitForm}
+      onPress={() => handleSubmit(submitValues, revealConsentErrors)()}
     />
   );
 
   return (
-    <StepLayout stepIndex={stepIndex} footer={footer}>
+    <StepLayout stepIndex={stepIndex} footer={footer} scrollRef={scrollRef}>
       <QueryBoundary query={ownPhotos.query} skeleton={<PhotoGridSkeleton />}>
         {() => <PhotoEditor ownPhotos={ownPhotos} uploader={uploader} />}
       </QueryBoundary>

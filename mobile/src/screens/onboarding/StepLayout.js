@@ -11,7 +11,7 @@ import { createStyles } from '../../styles/createStyles';
 import { AccountMenu } from './AccountMenu';
 import { STEPS } from './steps';
 
-export function StepLayout({ stepIndex, footer, children }) {
+export function StepLayout({ stepIndex, children, ...screenProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNewAccount = useSession().audience === AUDIENCE.ONBOARDING;
@@ -22,19 +22,18 @@ export function StepLayout({ stepIndex, footer, children }) {
     <View>
       <ScreenHeader
         hasBackButton={stepIndex > 0 || !isNewAccount}
-        right={
-          <View style={styles.headerActions}>
-            <Text variant="caption">{t('common.stepOf', progress)}</Text>
-            {isNewAccount && <AccountMenu />}
-          </View>
-        }
-      />
+        right={isNewAccount && <AccountMenu />}
+      >
+        <Text variant="caption" align="right">
+          {t('common.stepOf', progress)}
+        </Text>
+      </ScreenHeader>
       <StepProgress {...progress} style={styles.progress} />
     </View>
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} {...screenProps}>
       <View style={styles.heading}>
         <Text variant="title" role="heading">
           {t(`onboarding.${name}.title`)}
@@ -47,7 +46,6 @@ export function StepLayout({ stepIndex, footer, children }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  headerActions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   progress: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
   heading: { gap: 2 },
 }));

@@ -51,7 +51,7 @@ test('an over-long bio is refused and kept', async () => {
 
   await pressControl('button', 'Save');
 
-  expect(await screen.findByText('Please check the answers marked above.')).toBeOnTheScreen();
+  expect(await screen.findByText('Please check the marked answers.')).toBeOnTheScreen();
   expect(screen.getByText('501/500')).toBeOnTheScreen();
 });
 

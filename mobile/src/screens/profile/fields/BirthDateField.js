@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Field } from '../../../components/Field';
 import { TextField } from '../../../components/TextField';
@@ -8,18 +8,21 @@ import { useFormField } from '../../../hooks/useFormField';
 import { createStyles } from '../../../styles/createStyles';
 import { ChoiceField } from './ChoiceField';
 
+const PART_WIDTHS = { day: 76, month: 144, year: 88 };
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 /** The month is chosen by name, so day and month cannot be swapped in any country. */
 export function BirthDateField({ control }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { formatMonthName } = useDateFormat();
   const { value, onChange, error } = useFormField({ control, name: 'birthDateParts' });
 
   function getPartProps(part) {
     const label = t(`profileForm.birthDate.${part}`);
-    return { label, placeholder: label, isLabelHidden: true, value: value[part] };
+    const style = { flexGrow: 1, flexBasis: PART_WIDTHS[part] * fontScale, maxWidth: '100%' };
+    return { label, placeholder: label, isLabelHidden: true, value: value[part], style };
   }
 
   return (
@@ -33,19 +36,16 @@ export function BirthDateField({ control }) {
           {...getPartProps('day')}
           inputMode="numeric"
           onChangeText={day => onChange({ ...value, day })}
-          style={styles.day}
         />
         <ChoiceField
           {...getPartProps('month')}
           options={MONTHS.map(month => ({ value: month, label: formatMonthName(month) }))}
           onChange={month => onChange({ ...value, month })}
-          style={styles.month}
         />
         <TextField
           {...getPartProps('year')}
           inputMode="numeric"
           onChangeText={year => onChange({ ...value, year })}
-          style={styles.year}
         />
       </View>
     </Field>
@@ -54,7 +54,4 @@ export function BirthDateField({ control }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  day: { flexGrow: 1, flexBasis: 72 },
-  month: { flexGrow: 3, flexBasis: 148 },
-  year: { flexGrow: 1, flexBasis: 88 },
 }));

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormChipGroup } from '../../../components/FormChipGroup';
 import { FormOptionGroup } from '../../../components/FormOptionGroup';
+import { Notice } from '../../../components/Notice';
 import { MoonSignFields } from './MoonSignFields';
 import { useEnumOptions } from './useEnumOptions';
 
@@ -17,22 +18,24 @@ const ICON_BY_METHOD = {
 
 function SignField({ control, birthDate }) {
   const { t } = useTranslation();
-  const sunSign = getSunSign(birthDate);
-  const options = useEnumOptions('profile.zodiac', [
-    sunSign,
-    ...ZODIAC_SIGNS.filter(sign => sign !== sunSign),
-  ]);
+  const options = useEnumOptions('profile.zodiac', ZODIAC_SIGNS);
 
   return (
-    <FormChipGroup
-      control={control}
-      name="zodiac.sign"
-      label={t('profileForm.zodiac.sign')}
-      hint={t('profileForm.zodiac.sunSignHint', { sign: t(`profile.zodiac.${sunSign}`) })}
-      options={options.map(option =>
-        option.value === sunSign ? { ...option, icon: 'sunny-outline' } : option
-      )}
-    />
+    <>
+      <Notice
+        tone="accent"
+        icon="sunny"
+        message={t('profileForm.zodiac.sunSignHint', {
+          sign: t(`profile.zodiac.${getSunSign(birthDate)}`),
+        })}
+      />
+      <FormChipGroup
+        control={control}
+        name="zodiac.sign"
+        label={t('profileForm.zodiac.sign')}
+        options={options}
+      />
+    </>
   );
 }
 

@@ -63,6 +63,7 @@ export function PhotoGrid({
       rowGap={spacing.sm}
       sortEnabled={!isLocked}
       customHandle
+      inactiveItemOpacity={1}
       onDragEnd={handleDragEnd}
       renderItem={({ item }) => (
         <Sortable.Handle mode={item.photo ? 'draggable' : 'fixed-order'}>

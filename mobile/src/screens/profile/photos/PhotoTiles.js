@@ -1,12 +1,11 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Photo } from '../../../components/Photo';
 import { PressableScale } from '../../../components/PressableScale';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { createStyles } from '../../../styles/createStyles';
 
@@ -17,6 +16,20 @@ function getLabelKey({ isMain, isInReview }) {
     return 'photos.tileInReview';
   }
   return isMain ? 'photos.tileMain' : 'photos.tile';
+}
+
+// A tile is a third of the screen wide, so its text scales less; its label carries the same words.
+const MAX_FONT_SCALE = 1.3;
+
+function TileBadge({ label, color, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, style]}>
+      <Text variant="micro" color={color} align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </Text>
+    </View>
+  );
 }
 
 export function PhotoTile({ photo, position, isMain, isLocked, onPress }) {
@@ -30,12 +43,14 @@ export function PhotoTile({ photo, position, isMain, isLocked, onPress }) {
       onPress={onPress}
       style={styles.tile}
     >
-      <Photo photo={photo} size="medium" style={StyleSheet.absoluteFill} />
+      <Photo photo={photo} size="medium" style={styles.image} />
       <View style={styles.cornerIcon}>
         <Icon name={isLocked ? 'lock-closed' : 'ellipsis-horizontal'} size={16} />
       </View>
-      {isMain && <Tag tone="primary" label={t('photos.main')} />}
-      {isInReview && <Tag tone="accent" label={t('photos.inReview')} />}
+      {isMain && <TileBadge label={t('photos.main')} color="onPrimary" style={styles.mainBadge} />}
+      {isInReview && (
+        <TileBadge label={t('photos.inReview')} color="onAccent" style={styles.reviewBadge} />
+      )}
     </PressableScale>
   );
 }
@@ -47,9 +62,9 @@ export function UploadTile({ upload, onPress }) {
     <>
       <Image
         source={{ uri: upload.uri }}
-        alt=""
+        accessibilityLabel=""
         cachePolicy="none"
-        style={StyleSheet.absoluteFill}
+        style={styles.image}
       />
       <View style={styles.scrim} />
     </>
@@ -71,7 +86,7 @@ export function UploadTile({ upload, onPress }) {
     <PressableScale onPress={onPress} style={[styles.tile, styles.centered]}>
       {preview}
       <Icon name="alert-circle" color="white" size={28} />
-      <Text variant="captionStrong" color="white" align="center">
+      <Text variant="micro" maxFontSizeMultiplier={MAX_FONT_SCALE} color="white" align="center">
         {t('photos.notAdded')}
       </Text>
     </PressableScale>
@@ -107,14 +122,15 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tile: {
     aspectRatio: TILE_ASPECT_RATIO,
     justifyContent: 'flex-end',
-    alignItems: 'flex-start',
-    gap: spacing.xs,
-    padding: spacing.sm,
     borderRadius: radii.card,
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
-  centered: { justifyContent: 'center', alignItems: 'center' },
+  centered: { justifyContent: 'center', alignItems: 'center', gap: spacing.xs },
+  image: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  badge: { paddingVertical: spacing.xs },
+  mainBadge: { backgroundColor: colors.primary },
+  reviewBadge: { backgroundColor: colors.accent },
   cornerIcon: {
     position: 'absolute',
     top: spacing.sm,
@@ -124,7 +140,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  progress: { alignSelf: 'stretch' },
+  progress: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: spacing.md },
   addTile: {
     borderWidth: 1.5,
     borderStyle: 'dashed',
