@@ -53,6 +53,7 @@ export const verificationLifecycle = {
     return {
       verification: {
         remainingAttemptCount: getRemainingAttemptCount(state),
+        rejection: state.rejection,
         requests: docs.map(snapshot => projectRequest(snapshot.data())),
       },
     };

@@ -98,7 +98,7 @@ async function deleteOwnUploads(context) {
 }
 
 /** Queues a request for stored images. Returns false if a concurrent call already queued it. */
-export function createRequest(context, { requestId, documentType, imageId, imageKey }) {
+function createRequest(context, { requestId, documentType, imageId, imageKey }) {
   const { db, clock, userId } = context;
 
   return db.runTransaction(async transaction => {

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { Tag } from '../../components/Tag';
 import { useReasonLabel } from '../../hooks/moderation/useReasonLabel';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { getStatusTag } from './statusTags';
+import { TaggedRow } from './TaggedRow';
 
 /** Lists earlier verification `attempts` and `reports`. Renders no heading for an empty list. */
 export function AccountHistory({ attempts, reports, onOpenReport }) {
@@ -18,13 +17,13 @@ export function AccountHistory({ attempts, reports, onOpenReport }) {
       {attempts.length > 0 && (
         <ListGroup title={t('moderation.history.attempts')}>
           {attempts.map(({ submittedAt, documentType, status, reason, note }) => (
-            <ListRow
+            <TaggedRow
               key={submittedAt}
               title={
                 reason ? getReasonLabel(reason) : t(`verification.documentType.${documentType}`)
               }
               caption={[formatDateTime(submittedAt), note].filter(Boolean).join('\n')}
-              right={<Tag {...getStatusTag(t, status)} />}
+              tag={getStatusTag(t, status)}
             />
           ))}
         </ListGroup>
@@ -32,11 +31,11 @@ export function AccountHistory({ attempts, reports, onOpenReport }) {
       {reports.length > 0 && (
         <ListGroup title={t('moderation.history.reports')}>
           {reports.map(({ id, reason, status, createdAt }) => (
-            <ListRow
+            <TaggedRow
               key={id}
               title={getReasonLabel(reason)}
               caption={formatDateTime(createdAt)}
-              right={<Tag {...getStatusTag(t, status)} />}
+              tag={getStatusTag(t, status)}
               onPress={onOpenReport && (() => onOpenReport(id))}
             />
           ))}

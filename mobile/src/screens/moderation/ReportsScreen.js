@@ -53,7 +53,7 @@ export function ReportsScreen({ navigation }) {
         renderRow={report => (
           <AccountRow
             account={report.target}
-            caption={`${getReasonLabel(report.reason)} · ${formatTimeAgo(report.createdAt)}`}
+            caption={`${getReasonLabel(report.reason)}\n${formatTimeAgo(report.createdAt)}`}
             tag={getReportTag(t, report)}
             onPress={() => navigation.navigate('ReportReview', { reportId: report.id })}
           />

@@ -18,6 +18,7 @@ import { getAccountNameAndAge } from './accountName';
 import { ReasonSheet } from './ReasonSheet';
 import { ReviewChecklist } from './ReviewChecklist';
 import { ReviewImages } from './ReviewImages';
+import { useHasRoomForTag } from './TaggedRow';
 
 export function ReviewForm({ review, onFinish }) {
   const { requestId, member, attemptNumber, reports } = review;
@@ -25,6 +26,7 @@ export function ReviewForm({ review, onFinish }) {
   const { showToast } = useToast();
   const [checkedItems, setCheckedItems] = useState([]);
   const [openSheet, setOpenSheet] = useState(null);
+  const hasRoomForTag = useHasRoomForTag();
   const imagesQuery = useReviewImages(requestId);
 
   function finishReview(messageKey) {
@@ -41,7 +43,7 @@ export function ReviewForm({ review, onFinish }) {
   const canApprove = Boolean(imagesQuery.data) && checkedItems.length === CHECKLIST_ITEMS.length;
   const openReportCount = reports.filter(report => report.status === 'open').length;
 
-  const attemptTag = attemptNumber > 1 && (
+  const attemptTag = attemptNumber > 1 && hasRoomForTag && (
     <Tag tone="accent" label={t('moderation.attempt', { attemptNumber })} />
   );
   const footer = (

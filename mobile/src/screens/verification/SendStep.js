@@ -19,7 +19,7 @@ function CaptureTile({ capture, label, retakeLabel, disabled, onRetake }) {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
-      <PrivateImage uri={capture.uri} label={label} contentFit="cover" style={styles.image} />
+      <PrivateImage uri={capture.uri} label={label} style={styles.image} />
       <Button
         label={retakeLabel}
         variant="text"

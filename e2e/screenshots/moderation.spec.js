@@ -1,0 +1,186 @@
+import { refuseUserAddresses } from '@toran/functions/auth/refusedAddresses';
+
+import {
+  clearModerationQueues,
+  createModerationScenario,
+} from '../../dev/fixtures/moderationScenario.js';
+import { captureScreen, expect, getTranslator, test, VARIANTS } from '../support/index.js';
+
+const DARK = { withDarkMode: true };
+
+const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+async function expectText(page, text) {
+  await expect(page.getByText(text).last()).toBeVisible();
+}
+
+async function createScenario(backend) {
+  await clearModerationQueues(backend);
+  const suffix = String(Date.now()).slice(-5);
+  const createEmail = name => `${name}${suffix}@toran.test`;
+  const moderator = await backend.createModerator({ email: createEmail('asha') });
+  return { moderator, ...(await createModerationScenario(backend, { moderator, createEmail })) };
+}
+
+async function searchMembers(page, text) {
+  await page.getByRole('searchbox').fill(text);
+  await page.getByRole('searchbox').press('Enter');
+}
+
+test('identity review', async ({ backend, openApp }) => {
+  const { moderator, dilini } = await createScenario(backend);
+  await backend.callOperation(await backend.createModerator(), 'claimVerification', {
+    requestId: dilini.requestId,
+  });
+  const page = await openApp({
+    account: moderator,
+    beforeLoad: blankPage => blankPage.clock.install(),
+  });
+  await expectText(page, 'In review');
+  await captureScreen(page, 'moderation-identity', DARK);
+
+  await pressButton(page, /Dilini/);
+  await expectText(page, 'A colleague is reviewing this request.');
+  await captureScreen(page, 'moderation-review-taken');
+
+  await pressButton(page, 'Review next');
+  await expect(page.getByRole('button', { name: 'Enlarge: Selfie' })).toBeEnabled();
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+  await captureScreen(page, 'moderation-review', DARK);
+
+  await pressButton(page, 'Enlarge: National ID');
+  await captureScreen(page, 'moderation-review-zoom');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'I know this person');
+  await captureScreen(page, 'moderation-review-recuse');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Verify');
+  await expectText(page, 'First name is Manpreet');
+  await pressButton(page, 'Reject…');
+  await page.getByRole('radio', { name: 'Under 18' }).click();
+  await captureScreen(page, 'moderation-review-reject');
+  await pressButton(page, 'Close');
+
+  await page.clock.fastForward('10:00');
+  await expectText(page, 'Your 10 minutes are up');
+  await captureScreen(page, 'moderation-review-expired');
+
+  await clearModerationQueues(backend);
+  await pressButton(page, 'Open it again');
+  await pressButton(page, 'Review next');
+  await expectText(page, 'All done');
+  await captureScreen(page, 'moderation-review-done');
+});
+
+test('photos, reports, members and audit log', async ({ backend, openApp }) => {
+  const { moderator, varun } = await createScenario(backend);
+  const page = await openApp({ account: moderator });
+
+  await pressButton(page, /New photos/);
+  await expectText(page, 'Already approved');
+  await captureScreen(page, 'moderation-photos');
+  await pressButton(page, 'Remove…');
+  await captureScreen(page, 'moderation-photos-remove');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Approve');
+  await expectText(page, 'No photos to check');
+  await captureScreen(page, 'moderation-photos-empty');
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Reports');
+  await expectText(page, /Asking for money/);
+  await captureScreen(page, 'moderation-reports');
+  await pressButton(page, /Varun/);
+  await expectText(page, 'Recent messages');
+  await captureScreen(page, 'moderation-report', DARK);
+  await page.getByText('Never tell anyone').scrollIntoViewIfNeeded();
+  await pressButton(page, 'Dismiss…');
+  await captureScreen(page, 'moderation-report-dismiss');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Suspend…');
+  await page.getByRole('radio', { name: 'Asking for money' }).click();
+  await captureScreen(page, 'moderation-report-suspend');
+  await pressButton(page, 'Suspend account');
+  await page.getByText('Resolved', { exact: true }).click();
+  await expectText(page, 'Actioned');
+  await captureScreen(page, 'moderation-reports-resolved');
+
+  await openTab(page, 'Members');
+  await captureScreen(page, 'moderation-members');
+  await searchMembers(page, varun.email);
+  await expectText(page, varun.email);
+  await captureScreen(page, 'moderation-members-results');
+  await pressButton(page, /Varun/);
+  await expectText(page, 'Reinstate…');
+  await captureScreen(page, 'moderation-account', DARK);
+  await pressButton(page, 'Reinstate…');
+  await captureScreen(page, 'moderation-account-reinstate');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Revoke verification…');
+  await captureScreen(page, 'moderation-account-revoke');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Moderation history');
+  await expectText(page, 'Acted on a report');
+  await captureScreen(page, 'moderation-account-history');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  const batch = backend.db.batch();
+  refuseUserAddresses(batch, backend.context, {
+    authId: 'former-member',
+    email: 'former@toran.test',
+  });
+  await batch.commit();
+  await searchMembers(page, 'former@toran.test');
+  await expectText(page, 'This address can’t sign up');
+  await captureScreen(page, 'moderation-members-refused');
+  await searchMembers(page, 'Nobody');
+  await expectText(page, 'No account found');
+  await captureScreen(page, 'moderation-members-none');
+
+  await openTab(page, 'Audit log');
+  await expectText(page, 'Approved a photo');
+  await captureScreen(page, 'moderation-audit', DARK);
+});
+
+test('empty, failed and offline lists', async ({ backend, openApp }) => {
+  await clearModerationQueues(backend);
+  const page = await openApp({ account: await backend.createModerator() });
+  await expectText(page, 'No one is waiting');
+  await captureScreen(page, 'moderation-identity-empty');
+
+  await openTab(page, 'Audit log');
+  await expectText(page, 'Nothing recorded yet');
+  await captureScreen(page, 'moderation-audit-empty');
+
+  await page.route('**/api', route => route.abort());
+  await openTab(page, 'Reports');
+  await expectText(page, 'Try again');
+  await captureScreen(page, 'moderation-reports-error');
+  await page.unroute('**/api');
+  await pressButton(page, 'Try again');
+  await expectText(page, 'No open reports');
+  await captureScreen(page, 'moderation-reports-empty');
+
+  await page.context().setOffline(true);
+  await page.getByText('Resolved', { exact: true }).click();
+  await captureScreen(page, 'moderation-reports-offline');
+});
+
+test('queue and review in other settings', async ({ backend, openApp }) => {
+  const { moderator } = await createScenario(backend);
+
+  for (const variant of [VARIANTS.largeText, VARIANTS.gujarati, VARIANTS.tamil]) {
+    const t = getTranslator(variant);
+    const page = await openApp({ account: moderator, variant });
+    await expectText(page, t('moderation.identity.reviewNext'));
+    await captureScreen(page, 'moderation-identity');
+    await pressButton(page, t('moderation.identity.reviewNext'));
+    await page.getByRole('checkbox').last().click();
+    await captureScreen(page, 'moderation-review');
+    await page.close();
+  }
+});

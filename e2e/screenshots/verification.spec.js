@@ -1,0 +1,153 @@
+import { createPortraitMember } from '../../dev/fixtures/media.js';
+import { clearModerationQueues } from '../../dev/fixtures/moderationScenario.js';
+import {
+  approveRequest,
+  createApplicant,
+  failAttempts,
+  rejectRequest,
+  submitRequest,
+} from '../../dev/fixtures/verification.js';
+import { captureScreen, expect, getTranslator, test, VARIANTS } from '../support/index.js';
+import { denyCamera, installSpecimenCamera } from '../support/specimenCamera.js';
+
+const MEERA = { firstName: 'Meera', birthDate: '1998-03-14' };
+const DARK = { withDarkMode: true };
+
+const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+const installCamera = page => installSpecimenCamera(page, { ...MEERA, portraitName: 'woman-04' });
+
+async function expectText(page, text) {
+  await expect(page.getByText(text).last()).toBeVisible();
+}
+
+function createMeera(backend) {
+  return createPortraitMember(backend, 'woman-04', { ...MEERA, verification: 'none' });
+}
+
+async function openIntroduction(page, t = getTranslator()) {
+  await pressButton(page, t('common.profileAndSettings'));
+  await pressButton(page, t('settings.verification.none'));
+  await expectText(page, t('verification.intro.title'));
+}
+
+async function getPendingRequestId(backend, { userId }) {
+  const [request] = await backend.listDocuments('verificationRequests', {
+    userId,
+    status: 'pending',
+  });
+  return request.id;
+}
+
+test('submission and every status', async ({ backend, openApp }) => {
+  await clearModerationQueues(backend);
+  await createApplicant(backend);
+  await createApplicant(backend);
+  const member = await createMeera(backend);
+  const moderator = await backend.createModerator();
+  await backend.callOperation(member, 'issueSelfiePose');
+  await backend.db.doc(`verificationStates/${member.userId}`).update('pose.code', 'open_palm');
+  const page = await openApp({ account: member, beforeLoad: installCamera });
+  await openIntroduction(page);
+  await captureScreen(page, 'verification-intro', DARK);
+
+  await pressButton(page, 'Get verified');
+  await page.getByRole('radio', { name: 'Passport' }).click();
+  await captureScreen(page, 'verification-document');
+  await pressButton(page, 'Open camera');
+  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await captureScreen(page, 'verification-id-camera');
+  await pressButton(page, 'Take photo');
+  await expectText(page, 'Can you read it clearly?');
+  await captureScreen(page, 'verification-id-preview');
+  await pressButton(page, 'Use photo');
+  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await captureScreen(page, 'verification-selfie-camera');
+  await pressButton(page, 'Take photo');
+  await expectText(page, 'Are your face and the pose clear?');
+  await captureScreen(page, 'verification-selfie-preview');
+  await pressButton(page, 'Use photo');
+  await captureScreen(page, 'verification-send', DARK);
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Send for review');
+  await expectText(page, 'Try again');
+  await captureScreen(page, 'verification-send-offline');
+  await page.context().setOffline(false);
+  await expect(page.getByText(/Showing what/)).toBeHidden();
+
+  const submitRoute = new Promise(resolve => {
+    page.route('**/processImage', resolve, { times: 1 });
+  });
+  await pressButton(page, 'Try again');
+  await expectText(page, 'Sending… 100%');
+  await captureScreen(page, 'verification-send-progress');
+  await (await submitRoute).continue();
+
+  await expectText(page, '2 requests ahead of yours');
+  await captureScreen(page, 'verification-pending', DARK);
+
+  await rejectRequest(backend, moderator, await getPendingRequestId(backend, member), {
+    reason: 'name_mismatch',
+    note: 'Your ID says Meerabai.',
+  });
+  await expectText(page, '3 attempts left');
+  await captureScreen(page, 'verification-rejected', DARK);
+
+  await failAttempts(backend, { member, moderator, attemptCount: 3 });
+  await expectText(page, 'No attempts left');
+  await captureScreen(page, 'verification-no-attempts');
+
+  await backend.callOperation(moderator, 'grantVerificationAttempt', { userId: member.userId });
+  await approveRequest(backend, moderator, await submitRequest(backend, member));
+  await expectText(page, 'Your ID and selfie are deleted');
+  await captureScreen(page, 'verification-verified', DARK);
+
+  await pressButton(page, 'ID verified');
+  await expectText(page, 'Name and age match an ID');
+  await captureScreen(page, 'verification-badge');
+  await pressButton(page, 'Done');
+  await expect(page.getByText('Name and age match an ID')).toBeHidden();
+});
+
+test('prompts and a denied camera', async ({ backend, openApp }) => {
+  await createPortraitMember(backend, 'man-04', { firstName: 'Rohan', gender: 'man' });
+  const member = await createMeera(backend);
+  const page = await openApp({ account: member, beforeLoad: denyCamera });
+  await page.getByRole('button', { name: /%/ }).first().click();
+  await pressButton(page, 'Send interest');
+
+  for (const verification of ['pending', 'rejected', 'none']) {
+    await backend.updateMember(member, { verification });
+    await expectText(page, getTranslator()(`verification.prompt.${verification}.title`));
+    await captureScreen(page, `verification-prompt-${verification}`);
+  }
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Get verified' }).click();
+  await expectText(page, 'Two quick photos');
+  await pressButton(page, 'Get verified');
+  await page.getByRole('radio', { name: 'National ID' }).click();
+  await pressButton(page, 'Open camera');
+  await expectText(page, 'Toran needs your camera');
+  await captureScreen(page, 'verification-camera-denied');
+});
+
+for (const variant of [VARIANTS.largeText, VARIANTS.gujarati, VARIANTS.tamil]) {
+  test(`main screens, ${variant.name}`, async ({ backend, openApp }) => {
+    const t = getTranslator(variant);
+    const member = await createMeera(backend);
+    const page = await openApp({ account: member, variant, beforeLoad: installCamera });
+    await openIntroduction(page, t);
+    await captureScreen(page, 'verification-intro');
+
+    await pressButton(page, t('verification.start'));
+    await page.getByRole('radio').first().click();
+    await pressButton(page, t('verification.document.openCamera'));
+    await captureScreen(page, 'verification-id-camera');
+    await pressButton(page, t('common.back'));
+    await pressButton(page, t('common.back'));
+
+    await submitRequest(backend, member);
+    await expectText(page, t('verification.pending.title'));
+    await captureScreen(page, 'verification-pending');
+  });
+}

@@ -1,0 +1,40 @@
+import { drawSpecimenId, drawSpecimenSelfie } from '../../dev/fixtures/specimenImages.js';
+
+// Runs in the browser. Chromium's fake device shows only a test pattern.
+function replaceCamera({ idImageUrl, selfieUrl }) {
+  navigator.mediaDevices.getUserMedia = async ({ video }) => {
+    const image = new Image();
+    const facingMode = JSON.stringify(video).includes('user') ? 'user' : 'environment';
+    image.src = facingMode === 'user' ? selfieUrl : idImageUrl;
+    await image.decode();
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: image.width,
+      height: image.height,
+    });
+    setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 200);
+    const stream = canvas.captureStream();
+    // expo-camera mirrors the preview unless the track says that it faces away.
+    stream.getVideoTracks()[0].getSettings = () => ({ facingMode });
+    return stream;
+  };
+}
+
+function createDataUrl(jpeg) {
+  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+}
+
+/** Makes the back camera of `page` show a specimen ID, and the front camera a selfie. */
+export async function installSpecimenCamera(page, { firstName, birthDate, portraitName }) {
+  await page.addInitScript(replaceCamera, {
+    idImageUrl: createDataUrl(await drawSpecimenId({ firstName, birthDate, portraitName })),
+    selfieUrl: createDataUrl(await drawSpecimenSelfie({ portraitName })),
+  });
+}
+
+/** Makes `page` refuse the camera, which Chromium's fake permission prompt always grants. */
+export function denyCamera(page) {
+  return page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+}

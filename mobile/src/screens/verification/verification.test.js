@@ -1,0 +1,145 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { simulatedCamera } from '@toran/dev/testing/cameraMock';
+import { setAppState } from '@toran/dev/testing/deviceState';
+import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+import { Linking } from 'react-native';
+
+import { AppError } from '../../services/errors';
+
+jest.mock('expo-camera', () => jest.requireActual('@toran/dev/testing/cameraMock'));
+jest.mock('expo-image-manipulator', () =>
+  jest.requireActual('@toran/dev/testing/photoMocks').createImageManipulatorMock()
+);
+
+let imageDirectory;
+
+beforeAll(async () => {
+  imageDirectory = await mkdtemp(path.join(tmpdir(), 'toran-captures-'));
+});
+
+afterAll(() => rm(imageDirectory, { recursive: true }));
+
+beforeEach(async () => {
+  const { createTestImage } = await loadFixtures('media');
+  const jpeg = await createTestImage().jpeg().toBuffer();
+  simulatedCamera.isGranted = true;
+  simulatedCamera.pictureUris = ['id.jpg', 'selfie.jpg', 'retake.jpg'].map(name =>
+    path.join(imageDirectory, name)
+  );
+  await Promise.all(simulatedCamera.pictureUris.map(uri => writeFile(uri, jpeg)));
+});
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function openVerification() {
+  const account = await backend.createMember({ verification: 'none' });
+  const app = await renderApp({ account });
+  await pressButton(/settings/i);
+  await pressButton('Get verified');
+  await screen.findByText('Two quick photos');
+  return { account, services: app.services };
+}
+
+async function openCamera() {
+  await pressButton('Get verified');
+  fireEvent.press(await screen.findByRole('radio', { name: /Passport/ }));
+  await pressButton('Open camera');
+}
+
+async function takePicture() {
+  await pressButton('Take photo');
+  await pressButton('Use photo');
+}
+
+async function openSendStep() {
+  const scenario = await openVerification();
+  await openCamera();
+  await takePicture();
+  await takePicture();
+  return scenario;
+}
+
+test('a failed upload is retried without a new capture, and the status becomes pending', async () => {
+  const { services } = await openSendStep();
+  services.fileService.uploadFile.mockRejectedValueOnce(new AppError('UPLOAD_FAILED'));
+
+  await pressButton('Send for review');
+  await pressButton('Try again');
+
+  expect(await screen.findByText('We’re checking your ID')).toBeOnTheScreen();
+  expect(simulatedCamera.pictureUris).toHaveLength(1);
+});
+
+test('an expired pose needs only a new selfie', async () => {
+  const { account, services } = await openSendStep();
+  await backend.db.doc(`verificationStates/${account.userId}`).update('pose.expiresAt', 0);
+
+  await pressButton('Send for review');
+  await pressButton('Take a new selfie');
+  await takePicture();
+  await pressButton('Send for review');
+
+  await screen.findByText('We’re checking your ID');
+  const uploadedNames = services.fileService.uploadFile.mock.calls.map(([{ uri }]) =>
+    path.basename(uri)
+  );
+  expect(uploadedNames).toEqual(['id.jpg', 'selfie.jpg', 'retake.jpg']);
+});
+
+test('screen capture is blocked, and the picture is kept, only until the flow is discarded', async () => {
+  const { screenCaptureGuard, fileService } = (await openVerification()).services;
+  await openCamera();
+  await pressButton('Take photo');
+  await screen.findByText('Can you read it clearly?');
+  await pressButton('Back');
+  await pressButton('Back');
+  expect(
+    [
+      screenCaptureGuard.preventCapture,
+      screenCaptureGuard.allowCapture,
+      fileService.deleteFile,
+    ].map(mock => mock.mock.calls.length)
+  ).toEqual([1, 0, 0]);
+
+  await pressButton(/^Discard/);
+
+  await waitFor(() => expect(screenCaptureGuard.allowCapture).toHaveBeenCalledTimes(1));
+  expect(fileService.deleteFile).toHaveBeenCalledWith(path.join(imageDirectory, 'id.jpg'));
+});
+
+test('a denied camera links to the system settings, and works on return', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  simulatedCamera.isGranted = false;
+  await openVerification();
+  await openCamera();
+
+  await pressButton('Open phone settings');
+  simulatedCamera.isGranted = true;
+  await setAppState('active');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+test('a rejection appears live, with its fix and the attempts left', async () => {
+  const { failAttempts } = await loadFixtures('verification');
+  const { account } = await openVerification();
+
+  await failAttempts(backend, {
+    member: account,
+    moderator: await backend.createModerator(),
+    attemptCount: 1,
+    reason: 'name_mismatch',
+  });
+
+  expect(
+    await screen.findByText('Change your first name to the one on your ID, then try again.')
+  ).toBeOnTheScreen();
+  expect(screen.getByText('3 attempts left')).toBeOnTheScreen();
+});
