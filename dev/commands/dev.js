@@ -6,6 +6,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { JOBS } from '@toran/functions/core/features';
+import { answerRingingCalls } from '../backend/answerRingingCalls.js';
 import { createStackBackend } from '../backend/createStackBackend.js';
 import { seedAll } from '../seed/seedAll.js';
 import { getExpoEnvironment } from '../stack/expoEnvironment.js';
@@ -60,6 +61,7 @@ function printSummary({ logins, logPath }) {
   console.log(`Development build  http://${publicHost}:${ports.app}`);
   console.log(`Mail and SMS       ${mailInboxUrl}`);
   console.log(`Server log         ${logPath}`);
+  console.log('A call that nobody answers within 10 seconds is answered by a simulated peer.');
   console.log('Toran is ready. Press Ctrl-C to stop.');
 }
 
@@ -80,6 +82,7 @@ await runCommand(async ({ stopRequest }) => {
     console.log('Writing the sample data…');
     const backend = createStackBackend();
     const logins = await seedAll(backend);
+    answerRingingCalls(backend);
     setInterval(() => runJobs(backend), JOB_INTERVAL_MS);
     await waitUntil(() => isPortListening(ports.app, 'localhost'), {
       description: 'Expo',

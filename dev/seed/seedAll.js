@@ -1,3 +1,4 @@
+import { seedChat } from './chat.js';
 import { seedFamily } from './family.js';
 import { seedInterests } from './interests.js';
 import { seedMembers } from './members.js';
@@ -6,12 +7,13 @@ import { seedSacredConnect } from './sacredConnect.js';
 import { seedVerification } from './verification.js';
 
 // Later seeds use the accounts of earlier ones, in this order: members, verification, interests,
-// family, chat, calls, places, Sacred Connect.
+// family, chat, places, Sacred Connect.
 const SEED_FUNCTIONS = [
   seedMembers,
   seedVerification,
   seedInterests,
   seedFamily,
+  seedChat,
   seedPlaces,
   seedSacredConnect,
 ];
