@@ -4,7 +4,7 @@ import { KM_PER_LATITUDE_DEGREE } from './distance.js';
 import { getCanonicalWord, splitWords } from './placeNames.js';
 import { calculateDistanceMeters } from './places.js';
 
-export const AREA_RADIUS_KM = 100;
+const AREA_RADIUS_KM = 100;
 // fuse.js scans every row, so this bounds the time per keystroke in the densest areas.
 const MAX_AREA_PLACE_COUNT = 1000;
 const MAX_QUERY_WORD_COUNT = 8;
@@ -13,19 +13,25 @@ const MIN_FUZZY_WORD_LENGTH = 4;
 // Allows one error in 4 characters; `distance` keeps the match at the start of the word.
 const FUSE_OPTIONS = { threshold: 0.26, distance: 8 };
 
+/** Returns a test for the box around a circle, which is far cheaper than a distance. */
+function createBoundingBoxTest(center, radiusKm) {
+  const maxLatDelta = radiusKm / KM_PER_LATITUDE_DEGREE;
+  const polewardLat = Math.min(90, Math.abs(center.lat) + maxLatDelta);
+  const maxLngDelta = maxLatDelta / Math.cos((polewardLat * Math.PI) / 180);
+  return ({ lat, lng }) => {
+    const lngDelta = Math.abs(lng - center.lng);
+    return (
+      Math.abs(lat - center.lat) <= maxLatDelta && Math.min(lngDelta, 360 - lngDelta) <= maxLngDelta
+    );
+  };
+}
+
 /** Returns `[{ place, distanceKm }]` for the places around `center`, nearest first. */
 export function listNearbyPlaces(places, center, radiusKm = AREA_RADIUS_KM) {
-  const maxLatitudeDelta = radiusKm / KM_PER_LATITUDE_DEGREE;
-  const entries = [];
-  for (const place of places) {
-    if (Math.abs(place.lat - center.lat) <= maxLatitudeDelta) {
-      const distanceKm = calculateDistanceMeters(center, place) / 1000;
-      if (distanceKm <= radiusKm) {
-        entries.push({ place, distanceKm });
-      }
-    }
-  }
-  return entries
+  return places
+    .filter(createBoundingBoxTest(center, radiusKm))
+    .map(place => ({ place, distanceKm: calculateDistanceMeters(center, place) / 1000 }))
+    .filter(entry => entry.distanceKm <= radiusKm)
     .sort((entryA, entryB) => entryA.distanceKm - entryB.distanceKm)
     .slice(0, MAX_AREA_PLACE_COUNT);
 }

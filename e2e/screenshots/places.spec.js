@@ -144,6 +144,7 @@ test('location states', async ({ backend, openApp }) => {
   for (const [location, message] of [
     ['services-off', /location is switched off/],
     ['approximate', /approximate location/],
+    ['no-signal', /took too long/],
   ]) {
     const statePage = await openPlaces(openApp, { account, query: { location } });
     await expect(statePage.getByText(message)).toBeVisible();
@@ -166,6 +167,15 @@ test('refused check-ins', async ({ backend, openApp }) => {
   await page.getByRole('button', { name: 'Check in', exact: true }).click();
   await expect(page.getByText(/You need to be at the place/)).toBeHidden();
   await captureScreen(page, 'places-detail-offline');
+});
+
+test('a fix with poor accuracy', async ({ backend, openApp }) => {
+  const query = { position: `${MANDIR.lat},${MANDIR.lng},800` };
+  const page = await openPlaces(openApp, { account: await createViewer(backend), query });
+  await getPlaceRow(page, MANDIR).click();
+  await page.getByRole('button', { name: 'Check in', exact: true }).click();
+  await expect(page.getByText(/isn't accurate enough/)).toBeVisible();
+  await captureScreen(page, 'places-detail-poor-accuracy');
 });
 
 test('check in, Sacred Connect switch and removal', async ({ backend, openApp }) => {
