@@ -116,6 +116,9 @@ export function GroupProposals({ group, getPerson, isSummary = false }) {
         query={historyQuery}
         isSummary={isSummary}
       />
+      {historyQuery.isPending && historyQuery.isPaused && (
+        <Notice icon="cloud-offline-outline" message={t('common.offlineWithoutData')} />
+      )}
       {historyQuery.isLoading && <ListSkeleton rowCount={2} />}
       {isEmpty && (
         <Notice

@@ -30,7 +30,7 @@ function PresetComments({ control }) {
 
   return (
     <View style={styles.presets}>
-      <Text variant="secondary" style={styles.presetLabel}>
+      <Text variant="label" style={styles.presetLabel}>
         {t('family.vote.presetLabel')}
       </Text>
       {PRESET_COMMENT_KEYS.map(key => (
@@ -108,6 +108,7 @@ export function VoteForm({ proposal, card, groupName, seeker, vote, onDone }) {
           {t('family.vote.privacy', { name: card.firstName })}
         </Text>
       </View>
+      <PresetComments control={control} />
       <FormTextField
         control={control}
         name="comment"
@@ -115,7 +116,6 @@ export function VoteForm({ proposal, card, groupName, seeker, vote, onDone }) {
         maxLength={MAX_LENGTH.voteComment}
         multiline
       />
-      <PresetComments control={control} />
       {vote && <Button label={t('family.vote.keep')} variant="text" onPress={onDone} />}
       <ConfirmSheet {...discardSheetProps} />
     </Screen>

@@ -27,12 +27,19 @@ function VoteRow({ person, vote, isOpen }) {
     <View accessible style={styles.row}>
       <Avatar photo={person.photo} name={person.firstName} size={40} />
       <View style={styles.texts}>
-        <View style={styles.nameRow}>
-          <Text variant="bodyStrong">
-            {person.userId === userId ? t('common.you') : person.firstName}
-          </Text>
-          {person.relation && (
-            <Text variant="caption">{t(`family.relation.${person.relation}`)}</Text>
+        <View style={styles.titleRow}>
+          <View style={styles.nameRow}>
+            <Text variant="bodyStrong">
+              {person.userId === userId ? t('common.you') : person.firstName}
+            </Text>
+            {person.relation && (
+              <Text variant="caption">{t(`family.relation.${person.relation}`)}</Text>
+            )}
+          </View>{' '}
+          {vote && (
+            <View role="img" aria-label={statusLabel}>
+              <Icon size={24} {...ICON_BY_VALUE[vote.value]} />
+            </View>
           )}
         </View>
         {comments.map(comment => (
@@ -40,11 +47,6 @@ function VoteRow({ person, vote, isOpen }) {
         ))}
         {comments.length === 0 && <Text variant="secondary">{statusLabel}</Text>}
       </View>
-      {vote && (
-        <View role="img" aria-label={statusLabel}>
-          <Icon size={24} {...ICON_BY_VALUE[vote.value]} />
-        </View>
-      )}
     </View>
   );
 }
@@ -70,7 +72,9 @@ export function VoteList({ proposal, getPerson }) {
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 10 },
   texts: { flex: 1 },
+  titleRow: { flexDirection: 'row', gap: spacing.sm },
   nameRow: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
