@@ -1,6 +1,6 @@
 import { renderPortrait } from '../../dev/fixtures/media.js';
 import { captureScreen, expect, MAIN_VARIANTS, test } from '../support/index.js';
-import { createOnboardingDriver } from '../support/onboarding.js';
+import { createOnboardingDriver } from '../support/onboardingDriver.js';
 
 for (const variant of MAIN_VARIANTS) {
   test(`onboarding steps, ${variant.name}`, async ({ backend, openApp }) => {

@@ -38,9 +38,9 @@ export function createOnboardingDriver(page, variant) {
       await chooseCity('profileForm.city.label', city, city);
     },
 
-    async fillRoots() {
+    async fillRoots({ community = 'Gujarati' } = {}) {
       await clickControl('radio', 'profile.tradition.jain');
-      await fillField('profileForm.community.label', 'Gujarati');
+      await fillField('profileForm.community.label', community);
       await clickControl('button', 'profileForm.languages.label');
       await clickControl('checkbox', 'profile.language.en');
       await clickControl('checkbox', 'profile.language.gu');
