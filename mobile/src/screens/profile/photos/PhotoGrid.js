@@ -2,7 +2,7 @@ import { MAX_PHOTO_COUNT } from '@toran/domain/imageLimits';
 import Sortable from 'react-native-sortables';
 
 import { useTheme } from '../../../styles/ThemeProvider';
-import { EmptyTile, PhotoTile, UploadTile } from './PhotoTiles';
+import { DRAG_DELAY_MS, EmptyTile, PhotoTile, UploadTile } from './PhotoTiles';
 
 const COLUMN_COUNT = 3;
 
@@ -63,6 +63,7 @@ export function PhotoGrid({
       rowGap={spacing.sm}
       sortEnabled={!isLocked}
       customHandle
+      dragActivationDelay={DRAG_DELAY_MS}
       inactiveItemOpacity={1}
       onDragEnd={handleDragEnd}
       renderItem={({ item }) => (

@@ -1,3 +1,4 @@
+import * as Haptics from 'expo-haptics';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,8 @@ import { Text } from '../../../components/Text';
 import { createStyles } from '../../../styles/createStyles';
 
 const TILE_ASPECT_RATIO = 4 / 5;
+
+export const DRAG_DELAY_MS = 300;
 
 function getLabelKey({ isMain, isInReview }) {
   if (isInReview) {
@@ -41,6 +44,9 @@ export function PhotoTile({ photo, position, isMain, isLocked, onPress }) {
     <PressableScale
       aria-label={t(getLabelKey({ isMain, isInReview }), { position })}
       onPress={onPress}
+      // A long press starts a drag; handling it also keeps the release from counting as a press.
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={isLocked ? undefined : () => Haptics.selectionAsync()}
       style={styles.tile}
     >
       <Photo photo={photo} size="medium" style={styles.image} />
