@@ -7,7 +7,6 @@ import { z } from 'zod';
 
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useTokenOperation } from '../../hooks/auth/useSignIn';
 import { CodeFlow } from './CodeFlow';
@@ -68,9 +67,7 @@ export function ChangeSignInMethodScreen({ navigation, route }) {
     <Screen header={<ScreenHeader title={t('auth.methods.title')} />}>
       {!isConfirmed && (
         <>
-          <Text variant="title" role="heading">
-            {t('auth.confirmTitle')}
-          </Text>
+          <StepHeading icon="lock-closed-outline" title={t('auth.confirmTitle')} />
           <ConfirmIdentity onConfirmed={() => setIsConfirmed(true)} />
         </>
       )}

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { CodeField } from '../../components/CodeField';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { Text } from '../../components/Text';
 import { useCountdown } from '../../hooks/auth/useCountdown';
 import { useFormField } from '../../hooks/useFormField';
 import { NewPasswordField } from './NewPasswordField';
@@ -18,14 +19,15 @@ const codeAndPasswordFormSchema = codeFormSchema.extend({ password: passwordSche
 function ResendButton({ resendAt, isLoading, onPress }) {
   const { t } = useTranslation();
   const secondCount = useCountdown(resendAt);
+  if (secondCount > 0) {
+    return (
+      <Text variant="secondary" align="center">
+        {t('auth.resendIn', { secondCount })}
+      </Text>
+    );
+  }
   return (
-    <Button
-      variant="text"
-      label={secondCount > 0 ? t('auth.resendIn', { secondCount }) : t('auth.resend')}
-      disabled={secondCount > 0}
-      isLoading={isLoading}
-      onPress={onPress}
-    />
+    <Button variant="tonal" label={t('auth.resend')} isLoading={isLoading} onPress={onPress} />
   );
 }
 

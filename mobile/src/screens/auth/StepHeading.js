@@ -12,7 +12,7 @@ export function StepHeading({ icon, title, message }) {
       <Text variant="title" role="heading">
         {title}
       </Text>
-      <Text color="textSecondary">{message}</Text>
+      {message && <Text color="textSecondary">{message}</Text>}
     </View>
   );
 }

@@ -76,5 +76,5 @@ const useStyles = createStyles(({ spacing }) => ({
   },
   illustration: { alignSelf: 'center' },
   pitch: { flexGrow: 1, gap: spacing.sm },
-  actions: { gap: 10 },
+  actions: { gap: 10, paddingBottom: spacing.lg },
 }));

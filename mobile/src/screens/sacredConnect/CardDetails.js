@@ -9,7 +9,7 @@ import { CardPortrait } from './CardPortrait';
 
 export function usePortraitWidth() {
   const { width, height } = useWindowDimensions();
-  return Math.min(width * 0.73, height * 0.32);
+  return Math.min(width * 0.73, height * 0.34);
 }
 
 export function CardDetails({ card }) {
@@ -40,6 +40,6 @@ export function CardDetails({ card }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.md },
+  card: { gap: spacing.md, paddingTop: spacing.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
 }));
