@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backend, loadFixtures, renderApp } from './renderApp.js';
 
+const LIST_SIZE = { width: 390, height: 844 };
+
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
@@ -14,6 +16,17 @@ export async function openConversation(peerName = 'Rohan') {
   await openChats();
   await pressButton(peerName);
   await screen.findByLabelText('Message');
+}
+
+/** Emits the scroll event of the native list, from which FlashList derives the visible rows. */
+export function scrollMessagesTo(y, { contentHeight = LIST_SIZE.height } = {}) {
+  fireEvent.scroll(screen.getByTestId('message-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { ...LIST_SIZE, height: contentHeight },
+      layoutMeasurement: LIST_SIZE,
+    },
+  });
 }
 
 export function typeMessage(text) {

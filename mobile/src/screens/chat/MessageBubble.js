@@ -71,7 +71,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   ownJoined: { borderTopRightRadius: JOINED_RADIUS },
   peerJoined: { borderTopLeftRadius: JOINED_RADIUS },
   // A lower opacity would take the text below a contrast of 4.5.
-  sending: { opacity: 0.8 },
+  sending: { opacity: 0.88 },
   failed: { backgroundColor: colors.errorTint },
   content: { paddingTop: 9, paddingBottom: 6, paddingHorizontal: 14 },
   details: {

@@ -149,6 +149,7 @@ export function MessageList({
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  // The padding also makes a short list scroll once, which FlashList needs to find visible rows.
   content: { paddingBottom: spacing.sm },
   day: { alignSelf: 'center', marginTop: spacing.lg, marginBottom: spacing.xs },
   call: { paddingHorizontal: spacing.screen },

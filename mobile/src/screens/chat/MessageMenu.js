@@ -102,7 +102,7 @@ export function MessageMenu({ message, pageY, canSend, onReact, onReply, onClose
         role="button"
         aria-label={t('common.close')}
         onPress={onClose}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <View style={[styles.spacer, { flexGrow: topFraction, minHeight: insets.top }]} />
       <View style={[styles.menu, isOwn && styles.ownMenu]}>
@@ -137,7 +137,8 @@ export function MessageMenu({ message, pageY, canSend, onReact, onReply, onClose
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
-  overlay: { padding: spacing.screen, backgroundColor: colors.scrim },
+  overlay: { padding: spacing.screen },
+  backdrop: { backgroundColor: colors.background, opacity: 0.92 },
   spacer: { pointerEvents: 'none' },
   menu: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
   ownMenu: { alignItems: 'flex-end' },
