@@ -7,20 +7,21 @@ import { createStyles } from '../styles/createStyles';
 const TARGET_SIZE = 44;
 const THUMB_SIZE = 26;
 const TRACK_HEIGHT = 4;
-const DRAG_THRESHOLD = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-function clampValue(value, min, max) {
-  return Math.min(max, Math.max(min, value));
-}
 
 function Thumb({ label, value, min, max, offset, stepWidth, onChange }) {
   const styles = useStyles();
   const [startValue, setStartValue] = useState(value);
-  const changeValue = nextValue => onChange(clampValue(Math.round(nextValue), min, max));
+
+  function changeValue(exactValue) {
+    const nextValue = Math.min(max, Math.max(min, Math.round(exactValue)));
+    if (nextValue !== value) onChange(nextValue);
+  }
+
   const panGesture = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    // With a threshold, a fast drag is claimed by the enclosing sheet or scroll view.
+    .minDistance(0)
     .onBegin(() => setStartValue(value))
     .onUpdate(event => changeValue(startValue + event.translationX / stepWidth));
 

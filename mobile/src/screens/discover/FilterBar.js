@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { useSession } from '../../contexts/SessionContext';
 import { createStyles } from '../../styles/createStyles';
 import { formatAgeFilter, formatDistanceFilter } from './filterText';
 
@@ -11,9 +12,10 @@ export function FilterBar({ filters, onOpenFilters }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const { city } = useSession().profile;
   const activeCount = countActiveFilters(filters);
   const summaryLabels = [
-    filters.isMyCityOnly && t('discover.filters.myCityOnly'),
+    filters.isMyCityOnly && t('discover.filters.onlyInCity', { city }),
     (!filters.isMyCityOnly || filters.maxDistanceKm !== null) &&
       formatDistanceFilter(t, filters.maxDistanceKm),
     isAgeFiltered(filters) && formatAgeFilter(t, filters),

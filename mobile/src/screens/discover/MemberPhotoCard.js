@@ -9,6 +9,9 @@ import { createStyles } from '../../styles/createStyles';
 import { ThemeScope, useTheme } from '../../styles/ThemeProvider';
 import { describeMember } from './memberText';
 
+// Large text makes the card taller instead of covering this part of the photo.
+const CLEAR_HEIGHT_SHARE = 0.45;
+
 /** A photo that opens the member's profile, with `children` over a gradient at its bottom. */
 export function MemberPhotoCard({ member, minHeight, style, captionStyle, children }) {
   const { t } = useTranslation();
@@ -20,7 +23,7 @@ export function MemberPhotoCard({ member, minHeight, style, captionStyle, childr
     <PressableScale
       aria-label={describeMember(t, member)}
       onPress={() => navigation.navigate('ProfileDetail', { userId: member.userId })}
-      style={[styles.card, { minHeight }, style]}
+      style={[styles.card, { minHeight, paddingTop: minHeight * CLEAR_HEIGHT_SHARE }, style]}
     >
       <Photo photo={member.photo} size="medium" style={StyleSheet.absoluteFill} />
       <LinearGradient colors={gradients.photoScrim} style={[styles.caption, captionStyle]}>

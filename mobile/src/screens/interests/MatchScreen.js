@@ -60,26 +60,22 @@ export function MatchScreen({ navigation, route }) {
   if (isUnavailable) return <UnavailableMember />;
 
   return (
-    <Screen
-      background="brand"
-      header={<Garland />}
-      contentStyle={styles.content}
-      footer={
-        <MatchActions
-          onOpenChat={() => navigation.replace('Conversation', { conversationId: matchId })}
-          onClose={() => navigation.goBack()}
-        />
-      }
-    >
-      <QueryBoundary query={query} skeleton={<Spinner />}>
-        {peer => <MatchAnnouncement peer={peer} />}
-      </QueryBoundary>
+    <Screen background="brand" header={<Garland />}>
+      <View style={styles.announcement}>
+        <QueryBoundary query={query} skeleton={<Spinner />}>
+          {peer => <MatchAnnouncement peer={peer} />}
+        </QueryBoundary>
+      </View>
+      <MatchActions
+        onOpenChat={() => navigation.replace('Conversation', { conversationId: matchId })}
+        onClose={() => navigation.goBack()}
+      />
     </Screen>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  announcement: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   marker: { flexDirection: 'row', justifyContent: 'center', marginTop: spacing.sm },
   actions: { gap: spacing.md },
 }));
