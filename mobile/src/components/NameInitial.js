@@ -6,12 +6,19 @@ import { Text } from './Text';
 
 const TONE_NAMES = ['primary', 'secondary', 'accent'];
 
+function getToneName(name) {
+  const checksum = Array.from(name).reduce(
+    (sum, character, index) => sum + (index + 1) * character.codePointAt(0),
+    0
+  );
+  return TONE_NAMES[checksum % TONE_NAMES.length];
+}
+
 /** Fills its parent with the first letter of `name` on a tint. `size` is the parent's width. */
 export function NameInitial({ name, size }) {
   const { colors, tones } = useTheme();
   const [initial] = Array.from(name ?? '');
-  const toneName = initial ? TONE_NAMES[initial.codePointAt(0) % TONE_NAMES.length] : 'neutral';
-  const { background, foreground } = tones[toneName];
+  const { background, foreground } = tones[initial ? getToneName(name) : 'neutral'];
   const fontSize = Math.round(size * 0.42);
 
   return (
