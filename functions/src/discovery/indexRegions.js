@@ -1,6 +1,7 @@
 import { KM_PER_LATITUDE_DEGREE } from '@toran/domain/distance';
 import ngeohash from 'ngeohash';
 
+import { getExclusionsRef, parseExclusions } from '../core/exclusions.js';
 import { REGION_COLLECTION, REGION_GEOHASH_LENGTH } from './indexRecords.js';
 
 const ALL_REGIONS = ngeohash
@@ -24,18 +25,29 @@ export function getRegionIdsInRadius(geoHash, radiusKm) {
   }).map(region => region.regionId);
 }
 
-/** Reads the region documents that can hold a member who satisfies `search`. */
-export async function readRegions(db, { viewerProfile, filters }) {
-  const regions = db.collection(REGION_COLLECTION);
+/**
+ * Reads the region documents that `filters` can reach, and the caller's exclusions. They are read
+ * together because a radius search then needs one request for both.
+ */
+export async function readRegionsAndExclusions(context, filters) {
+  const { db, userId, profile: viewerProfile } = context;
+  const exclusionsRef = getExclusionsRef(context, userId);
+  const collection = db.collection(REGION_COLLECTION);
   if (filters.maxDistanceKm !== null) {
     const regionIds = getRegionIdsInRadius(viewerProfile.geoHash, filters.maxDistanceKm);
-    const snapshots = await db.getAll(...regionIds.map(regionId => regions.doc(regionId)), {
-      fieldMask: ['shardVersions'],
-    });
-    return snapshots.filter(snapshot => snapshot.exists);
+    const regionRefs = regionIds.map(regionId => collection.doc(regionId));
+    const [exclusions, ...regions] = await db.getAll(exclusionsRef, ...regionRefs);
+    return {
+      exclusions: parseExclusions(exclusions),
+      regions: regions.filter(region => region.exists),
+    };
   }
   const query = filters.isMyCityOnly
-    ? regions.where('cityIds', 'array-contains', viewerProfile.cityId)
-    : regions;
-  return (await query.select('shardVersions').get()).docs;
+    ? collection.where('cityIds', 'array-contains', viewerProfile.cityId)
+    : collection;
+  const [exclusions, { docs }] = await Promise.all([
+    exclusionsRef.get(),
+    query.select('shardVersions').get(),
+  ]);
+  return { exclusions: parseExclusions(exclusions), regions: docs };
 }

@@ -4,12 +4,11 @@ import { PAGE_SIZE } from '@toran/domain/limits';
 import { DAY_MS } from '@toran/domain/time';
 import { z } from 'zod';
 
-import { loadExclusions } from '../core/exclusions.js';
 import { loadProfiles } from '../core/profileStore.js';
 import { consumeRateLimits } from '../core/rateLimits.js';
 import { decryptCursor, encryptCursor } from './cursor.js';
 import { createCandidate } from './indexRecords.js';
-import { readRegions } from './indexRegions.js';
+import { readRegionsAndExclusions } from './indexRegions.js';
 import { compareRanks, createRanker, selectTopRanks } from './ranking.js';
 import { loadShards } from './shardCache.js';
 
@@ -64,10 +63,8 @@ export async function searchMembers(context, { filters, cursor, isEligible, areM
     await consumeRateLimits(context, [UNVERIFIED_PAGE_LIMIT]);
   }
 
-  const [exclusions, shards] = await Promise.all([
-    loadExclusions(context, userId),
-    readRegions(db, { viewerProfile, filters }).then(regions => loadShards(db, regions)),
-  ]);
+  const { regions, exclusions } = await readRegionsAndExclusions(context, filters);
+  const shards = await loadShards(db, regions);
   const excludedIds = new Set([
     userId,
     ...exclusions.blockedIds,
