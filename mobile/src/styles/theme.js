@@ -139,6 +139,8 @@ export const TYPOGRAPHY = {
   caption: { ...BODY, fontSize: 13, lineHeight: 18, color: 'textSecondary' },
   captionStrong: { ...BODY_STRONG, fontSize: 13, lineHeight: 18 },
   micro: { ...BODY_STRONG, fontSize: 12, lineHeight: 16 },
+  headerName: { ...HEADING, fontSize: 19, lineHeight: 24, maxFontScale: 1.3 },
+  emoji: { ...BODY, fontSize: 25, lineHeight: 32, maxFontScale: 1 },
   timestamp: { ...BODY, fontSize: 12, lineHeight: 16 },
 };
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -11,11 +11,15 @@ import { CallButtons } from '../calls/CallButtons';
 import { SafetySheet } from '../safety/SafetySheet';
 import { PeerAvatar, PeerName } from './PeerIdentity';
 
+// Below this window width, the name needs the avatar's space.
+const MIN_WIDTH_FOR_AVATAR = 350;
+
 export function ConversationHeader({ conversationId, peer, canSend }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { profile } = useSession();
+  const { width } = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openProfile = () => navigation.navigate('ProfileDetail', { userId: peer.userId });
 
@@ -55,8 +59,8 @@ export function ConversationHeader({ conversationId, peer, canSend }) {
           onPress={openProfile}
           style={({ pressed }) => [styles.peer, pressed && styles.pressed]}
         >
-          <PeerAvatar peer={peer} size={40} />
-          <PeerName peer={peer} variant="subheading" maxFontSizeMultiplier={1.2} />
+          {width >= MIN_WIDTH_FOR_AVATAR && <PeerAvatar peer={peer} size={40} />}
+          <PeerName peer={peer} variant="headerName" />
         </Pressable>
       </ScreenHeader>
       <SafetySheet

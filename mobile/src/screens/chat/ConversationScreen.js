@@ -15,7 +15,7 @@ function ConversationContent({ conversationId }) {
 
   if (!chatStoreQuery.data) {
     return (
-      <Screen header={<ScreenHeader hasBorder />} isScrollable={false} isPadded={false}>
+      <Screen header={<ScreenHeader hasBorder />} isScrollable={false}>
         <QueryBoundary query={chatStoreQuery} skeleton={<MessageListSkeleton />} />
       </Screen>
     );

@@ -21,5 +21,5 @@ export function MessageListSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, justifyContent: 'flex-end', gap: 8, padding: 20 },
+  list: { flex: 1, justifyContent: 'flex-end', gap: 8, paddingVertical: 20 },
 });

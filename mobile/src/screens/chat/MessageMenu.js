@@ -41,9 +41,7 @@ function ReactionBar({ selectedEmoji, onSelect }) {
           onPress={() => onSelect(emoji)}
           style={[styles.reaction, emoji === selectedEmoji && styles.selectedReaction]}
         >
-          <Text maxFontSizeMultiplier={1} style={styles.emoji}>
-            {emoji}
-          </Text>
+          <Text variant="emoji">{emoji}</Text>
         </PressableScale>
       ))}
     </View>
@@ -163,7 +161,6 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
-  emoji: { fontSize: 25, lineHeight: 32 },
   preview: { maxWidth: '82%' },
   actions: { width: 240 },
 }));

@@ -60,7 +60,7 @@ export function OpenConversation({ conversationId, conversation, chatStore }) {
           isScrollable={false}
           isPadded={false}
         >
-          <View style={styles.messages}>
+          <View style={[styles.messages, !messagesQuery.data && styles.padded]}>
             <QueryBoundary query={messagesQuery} skeleton={<MessageListSkeleton />}>
               {renderMessages}
             </QueryBoundary>
@@ -96,4 +96,5 @@ export function OpenConversation({ conversationId, conversation, chatStore }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   messages: { flex: 1, overflow: 'hidden' },
+  padded: { paddingHorizontal: 20 },
 });

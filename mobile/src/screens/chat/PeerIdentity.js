@@ -1,25 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
+import { Photo } from '../../components/Photo';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { VerifiedBadge } from '../../components/VerifiedBadge';
-import { useTheme } from '../../styles/ThemeProvider';
+import { createStyles } from '../../styles/createStyles';
 
+/** The icon shows through when there is no photo, or none that can load while offline. */
 export function PeerAvatar({ peer, size }) {
-  const { colors } = useTheme();
-  if (peer.photo) return <Avatar photo={peer.photo} size={size} />;
-
-  const circleStyle = { width: size, height: size, backgroundColor: colors.surfaceMuted };
+  const styles = useStyles();
   return (
-    <View style={[styles.placeholder, circleStyle, { borderRadius: size / 2 }]}>
+    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
       <Icon name="person" size={size * 0.45} color="outline" />
+      {peer.photo && (
+        <Photo
+          photo={peer.photo}
+          size="small"
+          contentPosition={{ top: '20%', left: '50%' }}
+          style={[StyleSheet.absoluteFill, styles.photo]}
+        />
+      )}
     </View>
   );
 }
 
 export function PeerName({ peer, ...textProps }) {
+  const styles = useStyles();
   if (!peer.name) return <Skeleton width={96} />;
   return (
     <View style={styles.nameRow}>
@@ -31,8 +38,15 @@ export function PeerName({ peer, ...textProps }) {
   );
 }
 
-const styles = StyleSheet.create({
-  placeholder: { alignItems: 'center', justifyContent: 'center' },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1 },
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+  photo: { backgroundColor: colors.transparent },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
   name: { flexShrink: 1 },
-});
+}));

@@ -136,6 +136,23 @@ test('the conversation with a deleted account is read-only and from "Deleted use
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
+test('a report from a chat reaches the moderators with the messages, and blocks on request', async () => {
+  const { member } = await renderChatScenario(({ peer }) => [{ sender: peer, body: 'Send money' }]);
+  await openConversation();
+  await pressButton('More options');
+  await pressButton('Report');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Asking for money' }));
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Block them too' }));
+  await pressButton('Send report');
+  await pressButton('Done');
+
+  expect(await screen.findByText('Your conversations start here')).toBeOnTheScreen();
+  expect(await backend.listDocuments('reports', { reporterId: member.userId })).toMatchObject([
+    { reason: 'asking_for_money', messages: [{ body: 'Send money' }] },
+  ]);
+});
+
 describe('render counts', () => {
   /** Opens 25 messages, and returns a function that lists the bodies rendered since. */
   async function openHistory() {
