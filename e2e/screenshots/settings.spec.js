@@ -1,7 +1,13 @@
+import { randomInt } from 'node:crypto';
+
 import { createPortraitMember } from '../../dev/fixtures/media.js';
 import { captureScreen, expect, getTranslator, MAIN_VARIANTS, test } from '../support/index.js';
 
 const WITH_DARK_MODE = { withDarkMode: true };
+
+function createEmail(name) {
+  return `${name}${randomInt(1_000_000)}@toran.test`;
+}
 
 async function openSettings({ backend, openApp }, { variant, ...profile } = {}) {
   const account = await createPortraitMember(backend, 'woman-01', profile);
@@ -74,7 +80,9 @@ test('settings sheets and the offline state', async ({ backend, openApp }) => {
 });
 
 test('settings of a family-only account', async ({ backend, openApp }) => {
-  const page = await openApp({ account: await backend.createRelative() });
+  const page = await openApp({
+    account: await backend.createRelative({ email: createEmail('hansa') }),
+  });
 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page.getByRole('button', { name: 'Become a member' })).toBeVisible();
@@ -82,7 +90,9 @@ test('settings of a family-only account', async ({ backend, openApp }) => {
 });
 
 test('settings of a moderator', async ({ backend, openApp }) => {
-  const page = await openApp({ account: await backend.createModerator() });
+  const page = await openApp({
+    account: await backend.createModerator({ email: createEmail('maya') }),
+  });
 
   await page.getByRole('button', { name: 'Profile and settings' }).click();
   await expect(page.getByRole('button', { name: 'Appearance' })).toBeVisible();

@@ -81,6 +81,7 @@ export function PagedList({
       // With the default, items that a refresh adds at the top stay scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<RefreshControl {...refreshControlProps} />}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...styles.content, ...contentContainerStyle }}

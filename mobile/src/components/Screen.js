@@ -24,6 +24,8 @@ function ScrollingContent({ scrollRef, onRefresh, footerHeight, style, children 
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
+      // Lets a hardware keyboard scroll content that has no control.
+      tabIndex={0}
       bottomOffset={footerHeight + CARET_MARGIN}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
