@@ -37,7 +37,6 @@ export async function startAccountDeletion(context, userId) {
       writeProfile(transaction, context, { previousProfile, changes: { status: 'deleted' } });
     }
   });
-  await context.lifecycle.handleProfileChange(context, { userId });
 }
 
 /** Runs one pass of the removal. Each step is idempotent, so a later pass resumes a failed one. */
@@ -47,6 +46,7 @@ export async function removeAccountData(context, userId) {
   } catch (error) {
     if (error.code !== 'auth/user-not-found') throw error;
   }
+  // Ends calls and closes chats first, because deleting a large account's data takes longer.
   await context.lifecycle.handleProfileChange(context, { userId });
   await context.lifecycle.deleteAccountData(context, { userId });
 }
