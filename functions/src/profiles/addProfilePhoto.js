@@ -1,5 +1,6 @@
 import { MAX_PHOTO_COUNT } from '@toran/domain/imageLimits';
 import { documentIdSchema } from '@toran/domain/schemas';
+import { DAY_MS } from '@toran/domain/time';
 import { z } from 'zod';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
@@ -47,6 +48,7 @@ async function attachUpload(context, { uploadId, photoId }) {
 export const addProfilePhoto = {
   accessLevel: ACCESS_LEVEL.PERSONAL,
   inputSchema: z.strictObject({ uploadId: documentIdSchema }),
+  rateLimits: [{ name: 'addProfilePhoto', limit: 200, windowMs: DAY_MS }],
 
   async handleRequest({ uploadId }, context) {
     // The id is derived from the upload, so a retry finds the photo instead of adding it twice.

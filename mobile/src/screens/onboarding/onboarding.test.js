@@ -121,6 +121,15 @@ test('answers survive a restart in step 5 and become the profile, then Verificat
   });
 });
 
+test('going back after a restart shows the earlier answers', async () => {
+  await renderPhotosStep();
+  await screen.findByText('Your photos');
+
+  await pressControl('button', 'Back');
+
+  expect(await screen.findByRole('radio', { name: 'Vegetarian' })).toBeChecked();
+});
+
 test('a photo taken while Android destroyed the app is added after the restart', async () => {
   const uri = await (await loadFixtures('media')).writeTestImageFile();
   ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri }] });

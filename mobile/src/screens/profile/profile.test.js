@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeLocationService } from '@toran/dev/fixtures/createFakeLocationService';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
 
@@ -9,10 +10,10 @@ async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
-async function openEditProfile(overrides) {
+async function openEditProfile(overrides, services) {
   const { createPortraitMember } = await loadFixtures('media');
   const account = await createPortraitMember(backend, 'woman-01', overrides);
-  const app = await renderApp({ account });
+  const app = await renderApp({ account, services });
   await pressControl('button', /settings/i);
   await pressControl('button', 'Edit profile');
   await screen.findByLabelText('A few words about you');
@@ -33,6 +34,33 @@ test('saving with the UI in Hindi sends enum values', async () => {
 
   await screen.findByText(t('common.saved'));
   expect(await getProfile()).toMatchObject({ tradition: 'sikh', intent: 'friends' });
+});
+
+test('the device position gives the nearest city and a 5-character geohash', async () => {
+  const locationService = createFakeLocationService({
+    position: { lat: 51.56, lng: -0.103 },
+    status: 'granted',
+  });
+  const { getProfile } = await openEditProfile({}, { locationService });
+  await pressControl('button', 'Where you live: Leicester');
+
+  await pressControl('button', 'Use my location');
+  await screen.findByText('London');
+  await pressControl('button', 'Save');
+
+  await screen.findByText('Saved');
+  expect(await getProfile()).toMatchObject({ city: 'London', geoHash: 'gcpvm' });
+});
+
+test('a photo added by a verified member is marked as in review', async () => {
+  const { addTestPhoto } = await loadFixtures('media');
+  const { account } = await openEditProfile();
+  await pressControl('button', /^Photos/);
+  await screen.findByLabelText('Photo 1, main photo');
+
+  await addTestPhoto(backend, account);
+
+  expect(await screen.findByLabelText('Photo 2, in review')).toBeOnTheScreen();
 });
 
 test('leaving with unsaved changes asks first', async () => {

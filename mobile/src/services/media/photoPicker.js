@@ -7,8 +7,8 @@ function getPickedUris(result) {
 }
 
 export async function isLibraryAccessDenied() {
-  const { status, canAskAgain } = await ImagePicker.getMediaLibraryPermissionsAsync();
-  return status === 'denied' && !canAskAgain;
+  const { status } = await ImagePicker.getMediaLibraryPermissionsAsync();
+  return status === 'denied';
 }
 
 /** Returns the URIs of at most `maxCount` library photos; none if the user cancels. */
