@@ -17,6 +17,14 @@ export const RELATIONS = ['parent', 'sibling', 'other'];
 export const VOTE_VALUES = ['approve', 'decline'];
 export const PRESET_COMMENT_KEYS = ['goodMatch', 'knowMore', 'meetFamily', 'talkFirst'];
 
+export function getMemberCount(group) {
+  return Object.keys(group.members).length;
+}
+
+export function isGroupFull(group) {
+  return getMemberCount(group) >= MAX_GROUP_MEMBER_COUNT;
+}
+
 export const groupFormSchema = z.strictObject({
   name: createTextSchema(MAX_LENGTH.groupName, { isRequired: true }),
 });

@@ -1,7 +1,12 @@
 import { DAY_MS } from '@toran/domain/time';
 
 import { backdateInvite, createFamily } from '../../dev/fixtures/family.js';
-import { createFamilyScenario, pressButton, waitForText } from '../support/familyScenario.js';
+import {
+  createFamilyScenario,
+  createSeeker,
+  pressButton,
+  waitForText,
+} from '../support/familyScenario.js';
 import { captureScreen, getTranslator, test, VARIANTS } from '../support/index.js';
 
 for (const variant of [VARIANTS.default, VARIANTS.largeText, VARIANTS.gujarati, VARIANTS.tamil]) {
@@ -64,15 +69,20 @@ test('joining while signed out', async ({ backend, openApp }) => {
 
   await page.getByLabel('Invite code').fill(invite.url);
   await pressButton(page, /^Continue$/);
-  await waitForText(page, 'Anjali has invited you to Shah family');
+  await waitForText(page, 'Anjali has invited you to join Shah family');
   await captureScreen(page, 'family-join-sign-in', { withDarkMode: true });
+
+  const fullFamily = await createFamily(backend, { voterCount: 8 });
+  await page.goto(new URL(`/invite/${fullFamily.code}`, page.url()).href);
+  await waitForText(page, /This group is full/);
+  await captureScreen(page, 'family-join-full');
 
   await page.goto(invite.url);
   await captureScreen(page, 'family-invite-page');
 });
 
 test('joining after sign-in', async ({ backend, openApp }) => {
-  const { code } = await createFamily(backend);
+  const { code } = await createFamily(backend, { seeker: await createSeeker(backend) });
   const page = await openApp({ account: await backend.createAccount() });
   await page.getByRole('heading').first().waitFor();
   const inviteUrl = new URL(`/invite/${code}`, page.url()).href;

@@ -103,6 +103,12 @@ test('proposing without a group', async ({ backend, openApp }) => {
   await pressButton(page, 'Ask my family');
   await waitForText(page, 'Waiting for a relative to join');
   await captureScreen(page, 'family-proposal-no-voters');
+
+  await pressButton(page, 'Withdraw proposal');
+  await captureScreen(page, 'family-withdraw');
+  await pressButton(page, 'Withdraw proposal');
+  await waitForText(page, 'You withdrew this proposal');
+  await captureScreen(page, 'family-proposal-withdrawn');
 });
 
 test('unusual outcomes, an expired invite and a vote due elsewhere', async ({
@@ -138,4 +144,29 @@ test('unusual outcomes, an expired invite and a vote due elsewhere', async ({
     await captureScreen(page, screenName);
     await pressButton(page, 'Back');
   }
+});
+
+test('loading, failure and a deleted group', async ({ backend, openApp }) => {
+  const { seeker, groupId } = await createFamily(backend, { seeker: await createSeeker(backend) });
+  const page = await openApp({ account: seeker });
+  let failRequests;
+  const failure = new Promise(resolve => {
+    failRequests = resolve;
+  });
+  await page.route('**/api', route =>
+    route.request().postData()?.includes('getFamilyInvite')
+      ? failure.then(() => route.abort())
+      : route.fallback()
+  );
+  await page.getByRole('tab', { name: 'Family' }).click();
+
+  await pressButton(page, /^Invite$/);
+  await captureScreen(page, 'family-loading');
+  failRequests();
+  await waitForText(page, /can’t reach Toran/);
+  await captureScreen(page, 'family-error');
+
+  await backend.callOperation(seeker, 'deleteFamilyGroup', { groupId });
+  await waitForText(page, 'This group isn’t available');
+  await captureScreen(page, 'family-group-deleted');
 });

@@ -1,3 +1,4 @@
+import { getMemberCount } from '@toran/domain/family';
 import { removeVoter } from '@toran/domain/proposalState';
 import { FieldValue } from 'firebase-admin/firestore';
 
@@ -16,9 +17,10 @@ import {
 
 const BATCH_SIZE = 100;
 
-function exportGroup({ name, ownerUserId, members, createdAt }, userId) {
+function exportGroup(group, userId) {
+  const { name, ownerUserId, members, createdAt } = group;
   return ownerUserId === userId
-    ? { name, isOwner: true, createdAt, memberCount: Object.keys(members).length }
+    ? { name, isOwner: true, createdAt, memberCount: getMemberCount(group) }
     : { name, isOwner: false, ...members[userId] };
 }
 

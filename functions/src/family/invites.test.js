@@ -1,5 +1,7 @@
 import { useTestBackend } from '@toran/dev/backend/useTestBackend';
 import { createFamily, createOpenProposal, joinFamily } from '@toran/dev/fixtures/family';
+import { addTestPhoto } from '@toran/dev/fixtures/media';
+import { CREATE_PROFILE_INPUT } from '@toran/dev/fixtures/profiles';
 import { DAY_MS, HOUR_MS } from '@toran/domain/time';
 import { describe, expect, test } from 'vitest';
 
@@ -35,6 +37,7 @@ describe('codes', () => {
       groupId,
       groupName: 'Shah family',
       ownerFirstName: 'Anjali',
+      isFull: false,
     });
   });
 
@@ -170,6 +173,19 @@ describe('joining', () => {
     expect(
       await getErrorCode(joinFamily(backend, voters[0], await createFamily(backend)))
     ).toBeNull();
+  });
+
+  test('a relative who creates a profile becomes a member and keeps their groups', async () => {
+    const {
+      voters: [relative],
+      groupId,
+    } = await createFamily(backend, { voterCount: 1 });
+    await addTestPhoto(backend, relative);
+
+    await callOperation(relative, 'createProfile', CREATE_PROFILE_INPUT);
+
+    expect((await getDocument(`users/${relative.userId}`)).role).toBe('member');
+    expect((await getDocument(`familyGroups/${groupId}`)).viewerIds).toContain(relative.userId);
   });
 
   test('12 concurrent joins give 8 members', async () => {

@@ -1,6 +1,6 @@
 import {
   inviteCodeFormSchema,
-  MAX_GROUP_MEMBER_COUNT,
+  isGroupFull,
   MAX_JOINED_GROUP_COUNT,
   relativeFormSchema,
 } from '@toran/domain/family';
@@ -11,7 +11,7 @@ import { isSeparated, readExclusions } from '../core/exclusions.js';
 import { OperationError } from '../core/OperationError.js';
 import { readProfile } from '../core/profileStore.js';
 import { queueNotification } from '../notifications/queueNotification.js';
-import { getGroupRef, getMemberIds, queryGroupsOfUser } from './groupStore.js';
+import { getGroupRef, queryGroupsOfUser } from './groupStore.js';
 import {
   assertInviteCurrent,
   assertInviteExists,
@@ -37,7 +37,12 @@ export const previewFamilyInvite = {
       { readOnly: true }
     );
     assertInviteCurrent(invite, context.clock.getTime());
-    return { groupId: group.id, groupName: group.name, ownerFirstName: ownerProfile.firstName };
+    return {
+      groupId: group.id,
+      groupName: group.name,
+      ownerFirstName: ownerProfile.firstName,
+      isFull: isGroupFull(group),
+    };
   },
 };
 
@@ -51,7 +56,7 @@ function assertCanJoin({ userId, clock }, { invite, group, exclusions, groupsOfU
   if (invite.removedUserIds.includes(userId) || isSeparated(exclusions, group.ownerUserId)) {
     throw createInviteRevokedError();
   }
-  if (getMemberIds(group).length >= MAX_GROUP_MEMBER_COUNT) {
+  if (isGroupFull(group)) {
     throw new OperationError('GROUP_FULL', `groupId=${groupId} has the maximum member count`);
   }
   if (groupsOfUser.filter(other => other.members[userId]).length >= MAX_JOINED_GROUP_COUNT) {

@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { IconTile } from '../../components/IconTile';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useTextVariants } from '../../hooks/family/useTextVariants';
 import { createStyles } from '../../styles/createStyles';
 import { formatCardName, formatResult, getProposalTone } from './proposalLabels';
 
@@ -13,6 +14,7 @@ export function ClosedProposalRow({ proposal, card }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const variants = useTextVariants();
   const hasResult = Boolean(card) || proposal.status === 'withdrawn';
 
   return (
@@ -27,7 +29,7 @@ export function ClosedProposalRow({ proposal, card }) {
         <IconTile icon="person-outline" size={44} />
       )}
       <View style={styles.content}>
-        <Text variant="bodyStrong" color={card ? 'text' : 'textSecondary'}>
+        <Text variant={variants.name} color={card ? 'text' : 'textSecondary'}>
           {card ? formatCardName(t, card) : t('family.unavailable')}
         </Text>
         {hasResult && (

@@ -1,4 +1,4 @@
-import { MAX_GROUP_MEMBER_COUNT } from '@toran/domain/family';
+import { isGroupFull } from '@toran/domain/family';
 import { formatInviteCode } from '@toran/domain/inviteCode';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
@@ -115,7 +115,6 @@ export function FamilyInviteScreen({ route }) {
 
   const invite = inviteQuery.data?.invite;
   const isActive = Boolean(invite) && invite.expiresAt > currentTime;
-  const isFull = Object.keys(group.members).length >= MAX_GROUP_MEMBER_COUNT;
   const revokeInvite = () => revocation.mutate({ groupId }, { onError: showErrorToast });
   const renewInvite = () =>
     renewal.mutate(
@@ -145,7 +144,7 @@ export function FamilyInviteScreen({ route }) {
         {() => (
           <>
             <FamilyHero title={t('family.invite.title')} message={t('family.invite.message')} />
-            {isFull && <Notice tone="accent" message={t('family.invite.full')} />}
+            {isGroupFull(group) && <Notice tone="accent" message={t('family.invite.full')} />}
             {isActive ? (
               <InviteCodeCard invite={invite} />
             ) : (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_GROUP_MEMBER_COUNT } from '@toran/domain/family';
+import { getMemberCount, MAX_GROUP_MEMBER_COUNT } from '@toran/domain/family';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,18 +11,20 @@ import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
+import { useTextVariants } from '../../hooks/family/useTextVariants';
 import { createStyles } from '../../styles/createStyles';
 
 function PersonBadge({ person }) {
   const { t } = useTranslation();
   const { userId } = useSession();
+  const variants = useTextVariants();
   const styles = useStyles();
   return (
     <View style={styles.person}>
       <View style={styles.avatarRing}>
         <Avatar photo={person.photo} name={person.firstName} size={46} />
       </View>
-      <Text variant="caption" color="text" numberOfLines={1}>
+      <Text variant={variants.caption} color="text" numberOfLines={1}>
         {person.userId === userId ? t('common.you') : person.firstName}
       </Text>
     </View>
@@ -33,9 +35,10 @@ export function GroupCard({ group, getPerson }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useSession();
+  const variants = useTextVariants();
   const styles = useStyles();
   const params = { groupId: group.id };
-  const memberCount = Object.keys(group.members).length;
+  const memberCount = getMemberCount(group);
 
   return (
     <Card tone="accent" style={styles.card}>
@@ -53,7 +56,7 @@ export function GroupCard({ group, getPerson }) {
               </Text>
               <Icon name="chevron-forward" size={18} color="textSecondary" />
             </View>
-            <Text variant="caption">
+            <Text variant={variants.caption}>
               {t('family.group.relativeCount', { memberCount, maxCount: MAX_GROUP_MEMBER_COUNT })}
             </Text>
           </PressableScale>

@@ -55,7 +55,7 @@ function AlreadyInGroup({ header, preview, isOwner }) {
         />
       }
     >
-      <InvitationHeading preview={preview} />
+      <InvitationHeading preview={preview} isFull={false} />
       <Notice
         tone="secondary"
         icon="checkmark-circle"

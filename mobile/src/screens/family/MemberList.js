@@ -1,4 +1,4 @@
-import { MAX_GROUP_MEMBER_COUNT } from '@toran/domain/family';
+import { getMemberCount, MAX_GROUP_MEMBER_COUNT } from '@toran/domain/family';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ export function MemberList({ group, getPerson }) {
   const [removal, setRemoval] = useState({ isOpen: false, person: null });
   const isOwner = group.ownerUserId === userId;
   const people = group.viewerIds.map(getPerson).filter(person => !isOwner || person.relation);
-  const memberCount = Object.keys(group.members).length;
+  const memberCount = getMemberCount(group);
 
   return (
     <>

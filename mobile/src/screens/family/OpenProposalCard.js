@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { Text } from '../../components/Text';
+import { useTextVariants } from '../../hooks/family/useTextVariants';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { createStyles } from '../../styles/createStyles';
 import { PhotoRow } from './PhotoRow';
@@ -23,6 +24,7 @@ function NameSkeleton() {
 
 /** `card` is undefined while it loads. */
 export function OpenProposalCard({ proposal, card, getPerson }) {
+  const variants = useTextVariants();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTimeLeft } = useDateFormat();
@@ -42,12 +44,14 @@ export function OpenProposalCard({ proposal, card, getPerson }) {
                 ) : (
                   <NameSkeleton />
                 )}
-                <Text variant="caption">{formatTimeLeft(proposal.closesAt)}</Text>
+                <Text variant={variants.caption}>{formatTimeLeft(proposal.closesAt)}</Text>
               </View>
-              {card && <Text variant="caption">{formatCardFacts(t, card, 'common.percent')}</Text>}
+              {card && (
+                <Text variant={variants.caption}>{formatCardFacts(t, card, 'common.percent')}</Text>
+              )}
             </View>
             <TallyBar proposal={proposal} />
-            <Text variant="caption">{formatProgress(t, proposal, getPerson)}</Text>
+            <Text variant={variants.caption}>{formatProgress(t, proposal, getPerson)}</Text>
           </>
         )}
       </PhotoRow>

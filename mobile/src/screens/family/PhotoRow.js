@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { createStyles } from '../../styles/createStyles';
 
 // Below this window width, divided by the font scale, the text goes under the photo.
-const MIN_WIDTH_FOR_ROW = 260;
+const MIN_WIDTH_FOR_ROW = 330;
 
 /** A candidate's arch photo beside `children`; an empty arch when `card` is missing. */
 export function PhotoRow({ card, photoWidth, children }) {

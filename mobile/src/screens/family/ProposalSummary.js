@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
+import { useTextVariants } from '../../hooks/family/useTextVariants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useTheme } from '../../styles/ThemeProvider';
@@ -18,6 +19,7 @@ function OutcomeBanner({ proposal, card, getPerson }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatTimeLeft } = useDateFormat();
+  const variants = useTextVariants();
   const tone = getProposalTone(proposal);
   const headline = formatResult(t, 'family.proposal.headline', proposal);
   const progress = proposal.status === 'open' ? formatProgress(t, proposal, getPerson) : null;
@@ -37,8 +39,10 @@ function OutcomeBanner({ proposal, card, getPerson }) {
         <TallyBar proposal={proposal} />
         {progress && (
           <View>
-            <Text variant="captionStrong">{progress}</Text>
-            <Text variant="caption">{formatTimeLeft(proposal.closesAt)}</Text>
+            <Text variant={variants.caption} color="text">
+              {progress}
+            </Text>
+            <Text variant={variants.caption}>{formatTimeLeft(proposal.closesAt)}</Text>
           </View>
         )}
       </PhotoRow>

@@ -75,6 +75,10 @@ function ProposeForm({ candidateUserId, card, groups }) {
           {t('family.propose.previewTitle')}
         </Text>
         <ReducedProfile card={card} />
+        <Footnote
+          icon="lock-closed-outline"
+          text={t('family.propose.terms', { name: card.firstName })}
+        />
       </Card>
       {group ? (
         <ChipGroup
@@ -94,10 +98,6 @@ function ProposeForm({ candidateUserId, card, groups }) {
         maxLength={MAX_LENGTH.proposalNote}
         isOptional
         multiline
-      />
-      <Footnote
-        icon="lock-closed-outline"
-        text={t('family.propose.terms', { name: card.firstName })}
       />
       <ConfirmSheet {...discardSheetProps} />
     </Screen>

@@ -26,7 +26,7 @@ export function ReducedProfile({ card }) {
         <Text variant="title" align="center" style={styles.name}>
           {formatCardName(t, card)}
         </Text>
-        <VerifiedBadge size={22} />
+        <VerifiedBadge size={22} isInteractive />
       </View>
       <Text variant="bodyLarge" align="center">
         {formatCardFacts(t, card, 'family.percentCompatible')}
@@ -40,8 +40,8 @@ const useStyles = createStyles(({ spacing }) => ({
   nameRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    marginTop: spacing.sm,
+
+    marginTop: spacing.xs,
     maxWidth: '100%',
   },
   name: { flexShrink: 1 },

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
+import { useTextVariants } from '../../hooks/family/useTextVariants';
 import { createStyles } from '../../styles/createStyles';
 
 const ICON_BY_VALUE = {
@@ -17,6 +18,7 @@ function VoteRow({ person, vote, isOpen }) {
   const { t } = useTranslation();
   const { userId } = useSession();
   const styles = useStyles();
+  const variants = useTextVariants();
   const comments = [vote?.presetKey && t(`family.preset.${vote.presetKey}`), vote?.comment].filter(
     Boolean
   );
@@ -29,11 +31,11 @@ function VoteRow({ person, vote, isOpen }) {
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <View style={styles.nameRow}>
-            <Text variant="bodyStrong">
+            <Text variant={variants.name}>
               {person.userId === userId ? t('common.you') : person.firstName}
             </Text>
             {person.relation && (
-              <Text variant="caption">{t(`family.relation.${person.relation}`)}</Text>
+              <Text variant={variants.caption}>{t(`family.relation.${person.relation}`)}</Text>
             )}
           </View>{' '}
           {vote && (
@@ -43,7 +45,9 @@ function VoteRow({ person, vote, isOpen }) {
           )}
         </View>
         {comments.map(comment => (
-          <Text key={comment}>{comment}</Text>
+          <Text key={comment} variant={variants.body}>
+            {comment}
+          </Text>
         ))}
         {comments.length === 0 && <Text variant="secondary">{statusLabel}</Text>}
       </View>
