@@ -17,10 +17,10 @@ const LABEL_SIZE = { height: 22, characterWidth: 8 };
 // A label that would cover a pin takes the first free one of these `[x, y]` offsets.
 const LABEL_OFFSETS = [
   [0, 0],
-  [0, 30],
-  [0, -30],
-  [-64, 0],
-  [64, 0],
+  [0, 34],
+  [0, -34],
+  [-68, 0],
+  [68, 0],
   [-48, -36],
   [48, 36],
   [0, 52],

@@ -126,10 +126,33 @@ test('dragging the map moves it, and a cluster opens', async ({ backend, openApp
   await captureScreen(page, 'places-cluster');
 });
 
+test('pinching the map zooms it out', async ({ backend, openApp }) => {
+  const page = await openPlaces(openApp, {
+    account: await createViewer(backend),
+    position: NEAR_MANDIR,
+  });
+  await expect(getPlaceRow(page, MANDIR)).toBeVisible();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: 160 + offset, y: 150 })),
+    });
+
+  await dispatchTouch('touchStart', [-140, 140]);
+  for (let offset = 135; offset >= 15; offset -= 5) {
+    await dispatchTouch('touchMove', [-offset, offset]);
+  }
+  await dispatchTouch('touchEnd', []);
+
+  await expect(page.getByText('Nottingham', { exact: true })).toBeVisible();
+  await captureScreen(page, 'places-map-region');
+});
+
 test('location states', async ({ backend, openApp }) => {
   const account = await createViewer(backend);
   const page = await openPlaces(openApp, { account, query: { location: 'undetermined' } });
-  await expect(page.getByText("See what's near you")).toBeVisible();
+  await expect(page.getByText('See what’s near you')).toBeVisible();
   await captureScreen(page, 'places-location-explanation');
 
   await page.getByRole('button', { name: 'Use my location' }).click();
@@ -174,7 +197,7 @@ test('a fix with poor accuracy', async ({ backend, openApp }) => {
   const page = await openPlaces(openApp, { account: await createViewer(backend), query });
   await getPlaceRow(page, MANDIR).click();
   await page.getByRole('button', { name: 'Check in', exact: true }).click();
-  await expect(page.getByText(/isn't accurate enough/)).toBeVisible();
+  await expect(page.getByText(/isn’t accurate enough/)).toBeVisible();
   await captureScreen(page, 'places-detail-poor-accuracy');
 });
 
@@ -231,7 +254,7 @@ test('suggest a place and review it', async ({ backend, openApp }) => {
   await page.getByLabel('Name of the place').fill(SUGGESTION.name);
   await page.getByRole('radio', { name: 'Cultural centre', exact: true }).click();
   await page.getByLabel('Address').fill(SUGGESTION.address);
-  await page.getByRole('button', { name: "I'm there now" }).click();
+  await page.getByRole('button', { name: 'I’m there now' }).click();
   await expect(page.getByLabel('Pin', { exact: true })).toHaveValue(/^52\.63/);
   await captureScreen(page, 'places-suggest', { withDarkMode: true });
 

@@ -138,10 +138,14 @@ export const TYPOGRAPHY = {
   label: { ...BODY_STRONG, fontSize: 15, lineHeight: 20 },
   caption: { ...BODY, fontSize: 13, lineHeight: 18, color: 'textSecondary' },
   captionStrong: { ...BODY_STRONG, fontSize: 13, lineHeight: 18 },
-  micro: { ...BODY_STRONG, fontSize: 12, lineHeight: 16 },
+  // For tab labels and badges, whose space does not grow with the text.
+  micro: { ...BODY_STRONG, fontSize: 12, lineHeight: 16, maxFontScale: 1.15 },
   headerName: { ...HEADING, fontSize: 19, lineHeight: 24, maxFontScale: 1.3 },
   emoji: { ...BODY, fontSize: 25, lineHeight: 32, maxFontScale: 1 },
   timestamp: { ...BODY, fontSize: 12, lineHeight: 16 },
+  // Map text keeps its size, because pins and labels are laid out for it.
+  mapLabel: { ...BODY_STRONG, fontSize: 14, lineHeight: 18, maxFontScale: 1 },
+  mapLegend: { ...BODY, fontSize: 11, lineHeight: 15, maxFontScale: 1, color: 'textSecondary' },
 };
 
 function createNavigationTheme(colors, isDark) {

@@ -52,7 +52,7 @@ test('acceptance check 11: with location denied, city search is shown and Check 
   fireEvent.press(await screen.findByText('Sri Mariamman Temple'));
 
   expect(await screen.findByRole('button', { name: 'Check in' })).toBeDisabled();
-  expect(screen.getByText(/Checking in needs your location, and it's off/)).toBeOnTheScreen();
+  expect(screen.getByText(/Checking in needs your location, and it’s off/)).toBeOnTheScreen();
 });
 
 test("no request, document, stored value or log line holds the device's exact coordinates", async () => {
@@ -107,7 +107,7 @@ test('a failed fix shows its cause, and a retry reaches the check-in', async () 
   const { locationService } = await openPlaces({ position: { ...AT_PLACE, accuracyMeters: 800 } });
   await openPlaceDetail();
   await pressButton('Check in');
-  await screen.findByText(/isn't accurate enough/);
+  await screen.findByText(/isn’t accurate enough/);
 
   locationService.position = AT_PLACE;
   await pressButton('Check in');
@@ -128,7 +128,7 @@ test('a location request that never resolves times out after 15 s', async () => 
 
 test('the system prompt appears only after the explanation is accepted', async () => {
   const { locationService } = await openPlaces({ status: 'undetermined', position: AT_PLACE });
-  await screen.findByText("See what's near you");
+  await screen.findByText('See what’s near you');
   expect(await locationService.getPermission()).toMatchObject({ status: 'undetermined' });
 
   await pressButton('Use my location');

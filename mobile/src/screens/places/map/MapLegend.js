@@ -13,17 +13,10 @@ export function MapLegend({ camera }) {
   return (
     <View style={styles.legend}>
       <View>
-        <Text variant="micro" color="textSecondary" allowFontScaling={false}>
-          {t('places.distance', { distanceKm })}
-        </Text>
+        <Text variant="mapLegend">{t('places.distance', { distanceKm })}</Text>
         <View style={[styles.scaleBar, { width }]} />
       </View>
-      <Text
-        variant="micro"
-        color="textSecondary"
-        allowFontScaling={false}
-        style={styles.attribution}
-      >
+      <Text variant="mapLegend" style={styles.attribution}>
         {t('places.map.attribution')}
       </Text>
     </View>

@@ -36,7 +36,7 @@ function PlacePin({ pin, isCheckedIn, onPress }) {
         style={[styles.pin, isCheckedIn && styles.checkedInPin]}
       >
         {count > 1 ? (
-          <Text variant="label" color={color} allowFontScaling={false} numberOfLines={1}>
+          <Text variant="mapLabel" color={color} numberOfLines={1}>
             {count}
           </Text>
         ) : (
@@ -59,8 +59,8 @@ export function MapMarkers({ viewport, pins, position, checkedInPlaceIds, onPinP
     const obstacles = pins.map(({ x, y }) => ({
       x,
       y,
-      width: PIN_SIZE - 12,
-      height: PIN_SIZE - 12,
+      width: PIN_SIZE,
+      height: PIN_SIZE,
     }));
     if (positionPoint)
       obstacles.push({ ...positionPoint, width: POSITION_DOT_SIZE, height: POSITION_DOT_SIZE });
@@ -78,7 +78,7 @@ export function MapMarkers({ viewport, pins, position, checkedInPlaceIds, onPinP
           aria-hidden
           style={[getBoxStyle(label, LABEL_BOX.width, LABEL_BOX.height), styles.label]}
         >
-          <Text variant="captionStrong" color="textSecondary" allowFontScaling={false}>
+          <Text variant="mapLabel" color="textSecondary">
             {label.city.name}
           </Text>
         </View>
