@@ -13,7 +13,11 @@ async function openSettings({ backend, openApp }, { variant, ...profile } = {}) 
   const account = await createPortraitMember(backend, 'woman-01', profile);
   const page = await openApp({ account, variant });
   const t = getTranslator(variant);
-  await page.getByRole('button', { name: t('common.profileAndSettings') }).click();
+  // The avatar shows an initial until the photo's URL has loaded.
+  await page
+    .getByRole('button', { name: t('common.profileAndSettings') })
+    .locator('img')
+    .click();
   await expect(page.getByRole('button', { name: t('settings.editProfile') })).toBeVisible();
   return page;
 }
@@ -97,4 +101,12 @@ test('settings of a moderator', async ({ backend, openApp }) => {
   await page.getByRole('button', { name: 'Profile and settings' }).click();
   await expect(page.getByRole('button', { name: 'Appearance' })).toBeVisible();
   await captureScreen(page, 'settings-moderator');
+});
+
+test('deletion of a suspended account', async ({ backend, openApp }) => {
+  const page = await openApp({ account: await backend.createMember({ status: 'suspended' }) });
+
+  await page.getByRole('button', { name: /Delete/ }).click();
+  await expect(page.getByText('prevents a new sign-up')).toBeVisible();
+  await captureScreen(page, 'settings-delete-suspended');
 });

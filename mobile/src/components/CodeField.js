@@ -9,10 +9,16 @@ import { Text } from './Text';
 
 const CODE_LENGTH = 6;
 
-// A pasted message can hold other numbers ("valid for 10 minutes"), so a whole code is preferred.
-function extractCodeDigits(text) {
+/**
+ * A whole code in the newly inserted text replaces `previousCode`. That also skips the other
+ * numbers of a pasted message, such as "valid for 10 minutes".
+ */
+function extractCodeDigits(text, previousCode) {
   const normalizedText = normalizeDigits(text);
-  const wholeCode = normalizedText.match(/\b\d{3}[ -]?\d{3}\b/)?.[0];
+  const insertedText = normalizedText.startsWith(previousCode)
+    ? normalizedText.slice(previousCode.length)
+    : normalizedText;
+  const wholeCode = insertedText.match(/\b\d{3}[ -]?\d{3}\b/)?.[0];
   return (wholeCode ?? normalizedText).replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
@@ -24,7 +30,7 @@ export function CodeField({ label, value, onChangeText, onComplete, error, style
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
 
   function handleChangeText(text) {
-    const digits = extractCodeDigits(text);
+    const digits = extractCodeDigits(text, value);
     onChangeText(digits);
     if (digits.length === CODE_LENGTH && digits !== value) {
       onComplete?.(digits);

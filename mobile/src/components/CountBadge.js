@@ -12,7 +12,7 @@ export function CountBadge({ count, style }) {
   }
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="micro" color="onPrimary" maxFontSizeMultiplier={1.2}>
+      <Text variant="micro" color="onPrimary">
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

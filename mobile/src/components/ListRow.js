@@ -6,8 +6,8 @@ import { IconTile } from './IconTile';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
-// Below this window width, divided by the font scale, the text needs the icon's space.
-const MIN_WIDTH_FOR_ICON = 240;
+const NARROW_WINDOW_WIDTH = 320;
+const LARGE_FONT_SCALE = 1.5;
 
 export function ListRow({
   title,
@@ -28,21 +28,22 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const isIconShown = Boolean(icon) && width / fontScale >= MIN_WIDTH_FOR_ICON;
+  // On a narrow window or with large text, long words need the icon's space.
+  const isIconShown = Boolean(icon) && width > NARROW_WINDOW_WIDTH && fontScale < LARGE_FONT_SCALE;
 
   const content = (
     <>
       {isIconShown ? <IconTile icon={icon} tone={iconTone} /> : left}
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={value ? styles.textsBesideValue : styles.texts}>
           <Text variant={isStrong ? 'bodyStrong' : 'body'} color={isDestructive ? 'error' : 'text'}>
             {title}
           </Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
         </View>
         {value ? <Text variant="caption">{value}</Text> : null}
+        {right}
       </View>
-      {right}
       {isLoading && <Spinner aria-hidden />}
       {!isLoading && hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
@@ -88,8 +89,11 @@ const useStyles = createStyles(({ opacities, spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  // `right` moves below the texts when it leaves them too little room; `value`, before they wrap.
+  texts: { flex: 1, minWidth: '40%' },
+  textsBesideValue: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   pressed: { opacity: opacities.pressed },
   disabled: { opacity: opacities.disabled },
 }));

@@ -20,6 +20,7 @@ function LightStatusBar() {
 }
 
 function ScrollingContent({ scrollRef, onRefresh, footerHeight, style, children }) {
+  const styles = useStyles();
   const refreshControlProps = useRefreshControlProps(onRefresh);
   return (
     <KeyboardAwareScrollView
@@ -29,6 +30,7 @@ function ScrollingContent({ scrollRef, onRefresh, footerHeight, style, children 
       bottomOffset={footerHeight + CARET_MARGIN}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
+      style={styles.scrollView}
       contentContainerStyle={style}
     >
       {children}
@@ -107,6 +109,8 @@ export function Screen({ background = 'default', ...layoutProps }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  // A modal focuses its first element on opening, which would outline the whole screen.
+  scrollView: { outlineStyle: 'solid', outlineWidth: 0 },
   scrollingContent: { flexGrow: 1 },
   fixedContent: { flex: 1 },
   padded: {

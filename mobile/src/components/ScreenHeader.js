@@ -39,7 +39,13 @@ export function ScreenHeader({
           ) : null)}
       </View>
       {right ? (
-        <View style={[styles.right, right.type === IconButton && styles.iconAlignment]}>
+        <View
+          style={[
+            styles.right,
+            title && styles.besideTitle,
+            right.type === IconButton && styles.iconAlignment,
+          ]}
+        >
           {right}
         </View>
       ) : null}
@@ -60,5 +66,6 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   backButton: { marginLeft: -spacing.md, marginRight: spacing.xs },
   iconAlignment: { marginRight: -spacing.md },
   center: { flex: 1 },
-  right: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%', marginLeft: spacing.sm },
+  right: { flexDirection: 'row', alignItems: 'center', marginLeft: spacing.sm },
+  besideTitle: { maxWidth: '50%' },
 }));

@@ -9,6 +9,8 @@ import { Text } from './Text';
 export function SegmentedControl({ options, value, onChange, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Just under an equal share, so that rounding never wraps a segment whose label fits.
+  const minWidth = `${99 / options.length}%`;
 
   return (
     <View role="tablist" style={[styles.track, style]}>
@@ -21,7 +23,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
             aria-selected={isSelected}
             aria-label={badgeCount ? t('common.labelWithBadge', { label, badgeCount }) : label}
             onPress={() => onChange(optionValue)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selected]}
           >
             <Text
               variant="label"

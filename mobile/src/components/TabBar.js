@@ -34,7 +34,6 @@ function TabButton({ options, isSelected, onPress }) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
         style={styles.label}
       >
         {label}

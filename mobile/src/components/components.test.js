@@ -39,6 +39,17 @@ test.each([
   expect(handleChangeText).toHaveBeenCalledWith(expectedCode);
 });
 
+test('CodeField replaces a wrong code with a pasted one', async () => {
+  const handleComplete = jest.fn();
+  await renderComponent(
+    <CodeField label="Code" value="000000" onChangeText={jest.fn()} onComplete={handleComplete} />
+  );
+
+  fireEvent.changeText(screen.getByLabelText('Code'), '000000123456');
+
+  expect(handleComplete).toHaveBeenCalledWith('123456');
+});
+
 test('TextField keeps text over the limit and names the limit', async () => {
   await renderComponent(<TextField label="Name" value="Padmavati" maxLength={5} />);
 

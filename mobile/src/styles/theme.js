@@ -2,7 +2,6 @@
 
 const FIXED_COLORS = {
   white: '#FFFFFF',
-  black: '#000000',
   transparent: 'transparent',
   scrim: 'rgba(23, 16, 20, 0.6)',
   onAccent: '#26161C',
