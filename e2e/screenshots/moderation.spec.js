@@ -4,6 +4,7 @@ import {
   clearModerationQueues,
   createModerationScenario,
 } from '../../dev/fixtures/moderationScenario.js';
+import { rejectRequest } from '../../dev/fixtures/verification.js';
 import { captureScreen, expect, getTranslator, test, VARIANTS } from '../support/index.js';
 
 const DARK = { withDarkMode: true };
@@ -40,7 +41,12 @@ test('identity review', async ({ backend, openApp }) => {
   await expectText(page, 'In review');
   await captureScreen(page, 'moderation-identity', DARK);
 
+  const claimRoute = new Promise(resolve => {
+    page.route('**/api', resolve, { times: 1 });
+  });
   await pressButton(page, /Dilini/);
+  await captureScreen(page, 'moderation-review-loading');
+  await (await claimRoute).continue();
   await expectText(page, 'A colleague is reviewing this request.');
   await captureScreen(page, 'moderation-review-taken');
 
@@ -76,7 +82,7 @@ test('identity review', async ({ backend, openApp }) => {
 });
 
 test('photos, reports, members and audit log', async ({ backend, openApp }) => {
-  const { moderator, varun } = await createScenario(backend);
+  const { moderator, varun, karthik } = await createScenario(backend);
   const page = await openApp({ account: moderator });
 
   await pressButton(page, /New photos/);
@@ -137,9 +143,21 @@ test('photos, reports, members and audit log', async ({ backend, openApp }) => {
   await searchMembers(page, 'former@toran.test');
   await expectText(page, 'This address can’t sign up');
   await captureScreen(page, 'moderation-members-refused');
-  await searchMembers(page, 'Nobody');
+  await pressButton(page, 'Allow sign-up…');
+  await captureScreen(page, 'moderation-members-allow');
+  await page.getByRole('dialog').getByRole('button', { name: 'Allow sign-up' }).click();
   await expectText(page, 'No account found');
   await captureScreen(page, 'moderation-members-none');
+
+  await backend.db.doc(`verificationStates/${karthik.userId}`).update({ attemptCount: 4 });
+  await rejectRequest(backend, moderator, karthik.requestId, { reason: 'birth_date_mismatch' });
+  await searchMembers(page, karthik.email);
+  await pressButton(page, /Karthik/);
+  await expectText(page, 'Grant one more attempt');
+  await captureScreen(page, 'moderation-account-no-attempts');
+  await pressButton(page, 'Grant one more attempt');
+  await expect(page.getByText('Grant one more attempt')).toBeHidden();
+  await pressButton(page, 'Back');
 
   await openTab(page, 'Audit log');
   await expectText(page, 'Approved a photo');

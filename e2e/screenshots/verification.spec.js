@@ -20,6 +20,19 @@ async function expectText(page, text) {
   await expect(page.getByText(text).last()).toBeVisible();
 }
 
+// In a browser, expo-camera reports that it is ready before the first frame arrives.
+function waitForVideoFrame(page) {
+  return page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA
+  );
+}
+
+async function takePicture(page) {
+  await waitForVideoFrame(page);
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Use photo');
+}
+
 function createMeera(backend) {
   return createPortraitMember(backend, 'woman-04', { ...MEERA, verification: 'none' });
 }
@@ -54,19 +67,26 @@ test('submission and every status', async ({ backend, openApp }) => {
   await page.getByRole('radio', { name: 'Passport' }).click();
   await captureScreen(page, 'verification-document');
   await pressButton(page, 'Open camera');
-  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await waitForVideoFrame(page);
   await captureScreen(page, 'verification-id-camera');
   await pressButton(page, 'Take photo');
   await expectText(page, 'Can you read it clearly?');
   await captureScreen(page, 'verification-id-preview');
   await pressButton(page, 'Use photo');
-  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await waitForVideoFrame(page);
   await captureScreen(page, 'verification-selfie-camera');
   await pressButton(page, 'Take photo');
   await expectText(page, 'Are your face and the pose clear?');
   await captureScreen(page, 'verification-selfie-preview');
   await pressButton(page, 'Use photo');
   await captureScreen(page, 'verification-send', DARK);
+
+  await backend.db.doc(`verificationStates/${member.userId}`).update('pose.expiresAt', 0);
+  await pressButton(page, 'Send for review');
+  await expectText(page, 'Take a new selfie');
+  await captureScreen(page, 'verification-send-pose-expired');
+  await pressButton(page, 'Take a new selfie');
+  await takePicture(page);
 
   await page.context().setOffline(true);
   await pressButton(page, 'Send for review');
@@ -142,6 +162,7 @@ for (const variant of [VARIANTS.largeText, VARIANTS.gujarati, VARIANTS.tamil]) {
     await pressButton(page, t('verification.start'));
     await page.getByRole('radio').first().click();
     await pressButton(page, t('verification.document.openCamera'));
+    await waitForVideoFrame(page);
     await captureScreen(page, 'verification-id-camera');
     await pressButton(page, t('common.back'));
     await pressButton(page, t('common.back'));

@@ -1,10 +1,11 @@
 import { AUDIENCE } from '../../navigation/audiences';
 import { BadgeInfoScreen } from './BadgeInfoScreen';
+import { CaptureCleaner } from './CaptureCleaner';
 import { VerificationCaptureScreen } from './VerificationCaptureScreen';
 import { VerificationPromptScreen } from './VerificationPromptScreen';
 import { VerificationScreen } from './VerificationScreen';
 
-const { MEMBER, FAMILY, MODERATOR } = AUDIENCE;
+const { MEMBER, FAMILY, MODERATOR, SUSPENDED } = AUDIENCE;
 
 // The screen is only a sheet, which draws its own backdrop and animation.
 const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'none' };
@@ -26,4 +27,5 @@ export const verificationRoutes = {
       options: SHEET_OPTIONS,
     },
   ],
+  overlays: [{ component: CaptureCleaner, audiences: [MEMBER, SUSPENDED] }],
 };

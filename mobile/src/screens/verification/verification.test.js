@@ -43,7 +43,7 @@ async function openVerification() {
   await pressButton(/settings/i);
   await pressButton('Get verified');
   await screen.findByText('Two quick photos');
-  return { account, services: app.services };
+  return { account, app, services: app.services };
 }
 
 async function openCamera() {
@@ -111,6 +111,22 @@ test('screen capture is blocked, and the picture is kept, only until the flow is
 
   await waitFor(() => expect(screenCaptureGuard.allowCapture).toHaveBeenCalledTimes(1));
   expect(fileService.deleteFile).toHaveBeenCalledWith(path.join(imageDirectory, 'id.jpg'));
+});
+
+test('a picture left by a killed app is deleted at the next launch', async () => {
+  const { app, services } = await openVerification();
+  await openCamera();
+  await takePicture();
+  // A killed app runs no clean-up, whereas the test renderer unmounts.
+  services.fileService.deleteFile.mockReturnValue(new Promise(() => {}));
+
+  await app.restart();
+
+  await waitFor(() =>
+    expect(app.services.fileService.deleteFile).toHaveBeenCalledWith(
+      path.join(imageDirectory, 'id.jpg')
+    )
+  );
 });
 
 test('a denied camera links to the system settings, and works on return', async () => {

@@ -1,0 +1,6 @@
+import { useCaptureCleanup } from '../../hooks/verification/useCapture';
+
+export function CaptureCleaner() {
+  useCaptureCleanup();
+  return null;
+}
