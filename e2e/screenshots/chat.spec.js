@@ -158,3 +158,17 @@ test('loading', async ({ backend, openApp }) => {
   await row.click();
   await captureScreen(page, 'chat-loading');
 });
+
+test('unavailable peer and unverified sender', async ({ backend, openApp }) => {
+  const { member, peer } = await createChatMembers(backend);
+  await addHikingHistory(backend, member, peer);
+  await backend.updateMember(peer, { verification: 'none' });
+  const page = await openApp({ account: member });
+  await openConversation(page);
+  await expect(page.getByText('This member can’t receive messages right now.')).toBeVisible();
+  await captureScreen(page, 'chat-peer-unavailable');
+
+  await backend.updateMember(member, { verification: 'none' });
+  await expect(page.getByText('You need to be verified to send messages.')).toBeVisible();
+  await captureScreen(page, 'chat-unverified');
+});

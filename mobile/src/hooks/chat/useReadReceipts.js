@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useSession } from '../../contexts/SessionContext';
 import { isRetryableError } from '../../services/errors';
+import { useIsCallShown } from '../calls/useIsCallShown';
 import { useIsForeground } from '../useIsForeground';
 import { useIsOnline } from '../useIsOnline';
 import { useIsScreenFocused } from '../useIsScreenFocused';
@@ -18,6 +19,8 @@ export function useReadReceipts(conversationId, messages) {
   const { userId } = useSession();
   const isForeground = useIsForeground();
   const isFocused = useIsScreenFocused();
+  const isCoveredByCall = useIsCallShown();
+  const isOnScreen = isForeground && isFocused && !isCoveredByCall;
   const isOnline = useIsOnline();
   const [visibleIds, setVisibleIds] = useState([]);
   const requestedIdsRef = useRef(new Set());
@@ -34,14 +37,14 @@ export function useReadReceipts(conversationId, messages) {
   }, [messages, userId]);
 
   useEffect(() => {
-    if (!isForeground || !isFocused || !isOnline) return;
+    if (!isOnScreen || !isOnline) return;
     const messageIds = visibleIds
       .filter(id => unreadIds.has(id) && !requestedIdsRef.current.has(id))
       .slice(-MAX_READ_BATCH_SIZE);
     if (messageIds.length === 0) return;
     messageIds.forEach(id => requestedIdsRef.current.add(id));
     markRead({ conversationId, messageIds });
-  }, [isForeground, isFocused, isOnline, visibleIds, unreadIds, conversationId, markRead]);
+  }, [isOnScreen, isOnline, visibleIds, unreadIds, conversationId, markRead]);
 
   return setVisibleIds;
 }
