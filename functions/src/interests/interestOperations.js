@@ -18,6 +18,9 @@ const DAILY_LIMIT = {
   errorCode: 'INTEREST_LIMIT_REACHED',
 };
 
+// One sender's concurrent requests all contend for the daily counter; the default is 5 attempts.
+const SEND_TRANSACTION_OPTIONS = { maxAttempts: 10 };
+
 const peerInputSchema = z.strictObject({ userId: documentIdSchema });
 
 function assertInterestPending({ clock }, interest) {
@@ -76,7 +79,7 @@ export const sendInterest = {
         aboutUserId: context.userId,
       });
       return { matchId: null };
-    });
+    }, SEND_TRANSACTION_OPTIONS);
   },
 };
 
