@@ -56,7 +56,7 @@ function AudienceNavigator({ audience }) {
           screenOptions={{
             headerShown: false,
             cardStyle: { flex: 1 },
-            animation: isMotionReduced ? 'none' : 'default',
+            animation: isMotionReduced ? 'none' : 'slide_from_right',
           }}
         >
           {homeRouteName === 'Tabs' && <Stack.Screen name="Tabs" component={TabNavigator} />}
