@@ -21,14 +21,11 @@ function getLabelKey({ isMain, isInReview }) {
   return isMain ? 'photos.tileMain' : 'photos.tile';
 }
 
-// A tile is a third of the screen wide, so its text scales less; its label carries the same words.
-const MAX_FONT_SCALE = 1.3;
-
 function TileBadge({ label, color, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="micro" color={color} align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="micro" color={color} align="center">
         {label}
       </Text>
     </View>
@@ -92,7 +89,7 @@ export function UploadTile({ upload, onPress }) {
     <PressableScale onPress={onPress} style={[styles.tile, styles.centered]}>
       {preview}
       <Icon name="alert-circle" color="white" size={28} />
-      <Text variant="micro" maxFontSizeMultiplier={MAX_FONT_SCALE} color="white" align="center">
+      <Text variant="micro" color="white" align="center">
         {t('photos.notAdded')}
       </Text>
     </PressableScale>
