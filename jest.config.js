@@ -23,11 +23,12 @@ function createProject(platform) {
   const [, presetBabelOptions] = preset.transform['\\.[jt]sx?$'];
   const scriptTransform = [
     'babel-jest',
-    { ...presetBabelOptions, configFile: require.resolve('./dev/testing/babel.config.cjs') },
+    { ...presetBabelOptions, configFile: require.resolve('./mobile/babel.config.js') },
   ];
 
   return {
     preset: `jest-expo/${platform}`,
+    id: platform,
     displayName: platform,
     roots: ['<rootDir>/mobile/src', '<rootDir>/dev/testing'],
     testMatch: ['<rootDir>/mobile/src/**/*.test.js'],

@@ -4,6 +4,8 @@ import { launchApp, shutDownApp } from './appLifecycle.js';
 
 export const { backend, loadFixtures, readSignInCode } = globalThis.testHost;
 
+afterEach(shutDownApp);
+
 /**
  * Renders the whole app on a new phone, signed in as `account` if one is given. `services` replaces
  * default services; it is an object, or a function that receives the defaults and returns one.

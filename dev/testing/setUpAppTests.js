@@ -1,5 +1,4 @@
 import { configure } from '@testing-library/react-native';
-import { shutDownApp } from './appLifecycle.js';
 import { deviceState, resetDeviceState } from './simulatedDevice.js';
 
 const { fetch: nodeFetch, ...networkClasses } = globalThis.testHost.networkGlobals;
@@ -28,7 +27,4 @@ console.warn = (message, ...details) => {
 
 configure({ asyncUtilTimeout: 20_000 });
 
-afterEach(async () => {
-  await shutDownApp();
-  resetDeviceState();
-});
+beforeEach(resetDeviceState);
