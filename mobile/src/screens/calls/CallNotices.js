@@ -30,7 +30,6 @@ export function CallNotices({ call, peerName }) {
         />
       )}
       <Notice
-        tone="accent"
         message={getDeniedMessage(t, call)}
         actionLabel={t('common.openSettings')}
         onAction={() => Linking.openSettings()}

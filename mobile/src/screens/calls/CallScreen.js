@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -33,45 +34,51 @@ export function CallScreen({ call }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
   const { data: peer } = useMemberSummary(call.peerId);
   const name = peer?.firstName ?? t('calls.unknownPeer');
   const isLive = isCallLive(call);
   const isVideoShown = isLive && Boolean(call.isPeerCameraOn);
   const isSelfViewShown = isLive && call.isCameraOn;
+  const hasCornerHeading = isVideoShown || isSelfViewShown;
 
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
       <CallBackdrop
+        footerHeight={footerHeight}
         isVideoShown={isVideoShown}
         remoteStream={call.remoteStream}
         photo={peer?.photo}
       />
       <SafeAreaView style={styles.safeArea}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-          {!isVideoShown && !isSelfViewShown && <Garland />}
+        <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
+          {!hasCornerHeading && <Garland />}
           <View style={styles.topRow}>
-            {isVideoShown && <PeerHeading call={call} name={name} style={styles.cornerHeading} />}
+            {hasCornerHeading && (
+              <PeerHeading call={call} name={name} style={styles.cornerHeading} />
+            )}
             {isSelfViewShown && <SelfView call={call} />}
           </View>
           <View style={styles.center}>
             {!isVideoShown && (
-              <>
-                <ArchPhoto
-                  photo={peer?.photo}
-                  name={name}
-                  width={Math.round(windowHeight * PORTRAIT_WIDTH_TO_WINDOW_HEIGHT)}
-                  outline="accent"
-                />
-                <PeerHeading call={call} name={name} align="center" />
-              </>
+              <ArchPhoto
+                photo={peer?.photo}
+                name={name}
+                width={Math.round(windowHeight * PORTRAIT_WIDTH_TO_WINDOW_HEIGHT)}
+                outline="accent"
+              />
             )}
+            {!hasCornerHeading && <PeerHeading call={call} name={name} align="center" />}
           </View>
           <View style={styles.notices}>
             {isLive && <CallNotices call={call} peerName={name} />}
           </View>
         </ScrollView>
-        <View style={styles.footer}>
+        <View
+          style={styles.footer}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
           <CallControls call={call} />
         </View>
       </SafeAreaView>
@@ -82,6 +89,7 @@ export function CallScreen({ call }) {
 const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   safeArea: { flex: 1 },
+  scrollView: { outlineStyle: 'solid', outlineWidth: 0 },
   content: { flexGrow: 1 },
   topRow: {
     flexDirection: 'row',
