@@ -91,10 +91,10 @@ service cloud.firestore {
             || group.members[request.auth.uid].joinedAt <= proposal.closedAt);
       }
 
-      allow read: if isActiveUser() && request.auth.uid in resource.data.viewerIds
+      allow list: if isActiveUser() && request.auth.uid in resource.data.viewerIds
         && resource.data.status == 'open';
       allow get: if isActiveUser() && request.auth.uid in resource.data.viewerIds
-        && isInGroupSinceClosing(resource.data);
+        && (resource.data.status == 'open' || isInGroupSinceClosing(resource.data));
     }
 
     match /conversations/{conversationId} {
