@@ -3,29 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { TabHeader } from '../../components/TabHeader';
 import { useDiscover } from '../../hooks/discover/useDiscover';
 import { useTheme } from '../../styles/ThemeProvider';
 import { BrowseList } from './BrowseList';
-import { DiscoverCard, useDiscoverCardHeight } from './DiscoverCard';
+import { DiscoverCard } from './DiscoverCard';
+import { DiscoverSkeleton } from './DiscoverSkeleton';
 import { FilterBar } from './FilterBar';
 import { FilterSheet } from './FilterSheet';
 
 function renderCard({ item }) {
   return <DiscoverCard member={item} />;
-}
-
-function DiscoverSkeleton() {
-  const { radii, spacing } = useTheme();
-  const cardHeight = useDiscoverCardHeight();
-  return (
-    <SkeletonGroup style={{ gap: spacing.md }}>
-      <Skeleton height={cardHeight} radius={radii.photo} />
-      <Skeleton height={cardHeight} radius={radii.photo} />
-    </SkeletonGroup>
-  );
 }
 
 export function DiscoverScreen() {
