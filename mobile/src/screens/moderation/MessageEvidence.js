@@ -28,7 +28,7 @@ export function MessageEvidence({ report: { messages, reporter, target } }) {
               accessible
               style={[styles.bubble, isFromTarget ? styles.targetBubble : styles.reporterBubble]}
             >
-              <Text variant="micro" color="textSecondary">
+              <Text variant="timestamp" color="textSecondary">
                 {`${getAccountName(t, isFromTarget ? target : reporter)} · ${formatDateTime(sentAt)}`}
               </Text>
               <Text>{body}</Text>
