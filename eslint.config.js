@@ -22,7 +22,11 @@ const TEXT_PROPS = [
   'title',
 ];
 
-function forbidImports(target, from, message) {
+// An import by package name resolves to the workspace's link in node_modules.
+function forbidImports(target, directories, message) {
+  const from = [directories]
+    .flat()
+    .flatMap(directory => [directory, `node_modules/@toran/${directory}`]);
   return { target, from, message };
 }
 
