@@ -63,6 +63,18 @@ test('group management', async ({ backend, openApp }) => {
   await captureScreen(page, 'family-proposal-declined');
   await pressButton(page, 'Back');
 
+  await pressButton(page, /Rohan/);
+  await pressButton(page, 'Send a reminder');
+  await waitForText(page, /another reminder after 24 hours/);
+  await captureScreen(page, 'family-proposal-reminded');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Rename group');
+  await page.getByLabel('Group name').fill('The Shahs');
+  await captureScreen(page, 'family-rename-group');
+  await pressButton(page, 'Save');
+  await page.getByRole('heading', { name: 'The Shahs' }).waitFor();
+
   await pressButton(page, 'Delete group');
   await captureScreen(page, 'family-delete-group');
 });
