@@ -6,6 +6,36 @@ const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.toran';
 const BRAND_COLOR = '#A31D48';
 const { permissions } = englishCatalog;
 
+// Libraries declare these for features that the app does not use. DETECT_SCREEN_CAPTURE is unused
+// too, but expo-screen-capture registers a callback at start-up that throws without it.
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+// expo-notifications inherits these from ShortcutBadger. Only setBadgeCountAsync needs them.
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 /** Returns the iOS permission prompts of one catalog. Android translates its own prompts. */
 function getLocaleStrings(languageCode) {
   const catalog = require(`./src/locales/${languageCode}.json`);
@@ -47,12 +77,7 @@ module.exports = {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // Libraries declare these for features that the app does not use.
-    blockedPermissions: [
-      'android.permission.READ_MEDIA_IMAGES',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
   },
   plugins: [
     'expo-font',
