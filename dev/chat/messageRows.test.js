@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { createMessageRows, mergeMessages } from '../../mobile/src/services/chat/messageRows.js';
+import {
+  createMessageRows,
+  mergeMessages,
+  mergeSavedMessages,
+} from '../../mobile/src/services/chat/messageRows.js';
 
 function createMessage(id, senderId, localTime) {
   return { id, kind: 'text', senderId, sentAt: new Date(localTime).getTime() };
@@ -55,4 +59,16 @@ test.each([
   ];
 
   expect(createMessageRows(messages, { hasOlder }).map(row => row.type)).toEqual(expectedTypes);
+});
+
+test.each([
+  ['continues the cache with newer messages', [1, 2, 3], [3, 4], [1, 2, 3, 4]],
+  ['drops a cache that may leave a gap', [1, 2], [5, 6], [5, 6]],
+  ['keeps a cache that is newer than the copy', [1, 2, 3], [1, 2], [1, 2, 3]],
+])('mergeSavedMessages %s', (_, cachedTimes, recentTimes, expectedTimes) => {
+  const createMessages = times => times.map(sentAt => ({ sentAt }));
+
+  const messages = mergeSavedMessages(createMessages(cachedTimes), createMessages(recentTimes));
+
+  expect(messages).toEqual(createMessages(expectedTimes));
 });

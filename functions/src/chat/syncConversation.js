@@ -1,15 +1,40 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createMessagePreview } from '@toran/domain/chat';
+import { MAX_LENGTH } from '@toran/domain/limits';
 import { getPeerId } from '@toran/domain/pairId';
 
 import { queueNotification } from '../notifications/queueNotification.js';
 import { getConversationRef, getMessagesRef } from './conversations.js';
 import { calculateUnreadFields } from './unreadCounts.js';
 
+// About one screen. Every row of the conversation list carries a copy, so the text is bounded too.
+const RECENT_MESSAGE_COUNT = 10;
+const MAX_RECENT_TEXT_LENGTH = MAX_LENGTH.message;
+
+/** Returns copies of the newest of `docs` (newest first) that fit the bound, oldest first. */
+function createRecentMessages(docs) {
+  const recentMessages = [];
+  let textLength = 0;
+  for (const snapshot of docs) {
+    const message = snapshot.data();
+    textLength += message.body.length;
+    if (textLength > MAX_RECENT_TEXT_LENGTH) break;
+    // Reactions and readAt change without this trigger, so a copy of them would be out of date.
+    recentMessages.unshift({
+      ...message,
+      id: snapshot.id,
+      sentAt: message.sentAt.toMillis(),
+      reactions: {},
+      readAt: null,
+    });
+  }
+  return recentMessages;
+}
+
 async function loadLastMessageFields(context, conversationId) {
   const { docs } = await getMessagesRef(context, conversationId)
     .orderBy('sentAt', 'desc')
-    .limit(1)
+    .limit(RECENT_MESSAGE_COUNT)
     .get();
   if (docs.length === 0) return {};
 
@@ -17,6 +42,7 @@ async function loadLastMessageFields(context, conversationId) {
   return {
     lastMessageAt: sentAt.toMillis(),
     lastMessage: { kind, senderId, preview: createMessagePreview(body), callKind, callState },
+    recentMessages: createRecentMessages(docs),
   };
 }
 

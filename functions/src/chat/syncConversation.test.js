@@ -32,6 +32,27 @@ test('copies the newest message to the conversation', async () => {
   });
 });
 
+test('copies the 10 newest messages to the conversation, oldest first', async () => {
+  const { peer, conversationId } = await createConversation(backend);
+
+  await addMessages(backend, conversationId, createNumberedMessages(peer, 12));
+
+  const { recentMessages } = await getConversation(conversationId);
+  expect([recentMessages.length, recentMessages[0].body]).toEqual([10, 'Message 3']);
+});
+
+test('copies no more than 2,000 characters of recent messages', async () => {
+  const { peer, conversationId } = await createConversation(backend);
+
+  await addMessages(
+    backend,
+    conversationId,
+    createNumberedMessages(peer, 3, { body: 'a'.repeat(900) })
+  );
+
+  expect((await getConversation(conversationId)).recentMessages).toHaveLength(2);
+});
+
 test('shortens the preview without splitting an emoji', async () => {
   const { peer, conversationId } = await createConversation(backend);
 

@@ -30,6 +30,7 @@ export function createMatch(transaction, context, { userIds, source }) {
     createdAt,
     lastMessageAt: createdAt,
     lastMessage: null,
+    recentMessages: [],
     unreadCounts: {},
   });
   for (const userId of userIds) {

@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { createMessageFeed } from '../../services/chat/messageFeed';
+import { mergeSavedMessages } from '../../services/chat/messageRows';
 import { useIsScreenFocused } from '../useIsScreenFocused';
 import { logStorageError } from './useChatStore';
 
-function useCachedMessages({ messageCache }, conversationId) {
+function useSavedMessages({ messageCache }, conversationId, recentMessages) {
   const { data } = useQuery({
     queryKey: ['cachedMessages', conversationId],
     queryFn: () => messageCache.readMessages(conversationId),
@@ -14,7 +15,11 @@ function useCachedMessages({ messageCache }, conversationId) {
     staleTime: 'static',
     gcTime: 0,
   });
-  return data ?? undefined;
+  return useMemo(
+    () =>
+      data || recentMessages?.length ? mergeSavedMessages(data ?? [], recentMessages) : undefined,
+    [data, recentMessages]
+  );
 }
 
 /** Caches `messages` and drops the outbox entries that the history has taken over. */
@@ -38,13 +43,13 @@ function useHistoryPersistence({ messageCache, outbox }, conversationId, message
 }
 
 /**
- * Returns the conversation's messages in `data`, oldest first: the device's copy until the server
+ * Returns the conversation's messages in `data`, oldest first: the saved copies until the server
  * answers, then the live history. `conversationId` must not change while mounted.
  */
-export function useMessageHistory(chatStore, conversationId) {
+export function useMessageHistory(chatStore, conversationId, recentMessages) {
   const { db } = useServices();
   const isFocused = useIsScreenFocused();
-  const cachedMessages = useCachedMessages(chatStore, conversationId);
+  const savedMessages = useSavedMessages(chatStore, conversationId, recentMessages);
   const [liveHistory, setLiveHistory] = useState(null);
   const [error, setError] = useState(null);
   const [feed] = useState(() =>
@@ -60,7 +65,7 @@ export function useMessageHistory(chatStore, conversationId) {
   useHistoryPersistence(chatStore, conversationId, liveHistory?.messages);
 
   return {
-    data: liveHistory?.messages ?? cachedMessages,
+    data: liveHistory?.messages ?? savedMessages,
     error,
     refetch: () => setError(null),
     hasOlder: liveHistory?.hasOlder ?? false,

@@ -18,9 +18,9 @@ function applyReaction(messages, { messageId, emoji }, userId) {
  * Extends `useMessageHistory` with the user's unconfirmed changes: queued messages and a pending
  * reaction. `toggleReaction(message, emoji)` removes the reaction if it is already `emoji`.
  */
-export function useMessages(chatStore, conversationId, { onReactionError }) {
+export function useMessages(chatStore, conversationId, { recentMessages, onReactionError }) {
   const { userId } = useSession();
-  const historyQuery = useMessageHistory(chatStore, conversationId);
+  const historyQuery = useMessageHistory(chatStore, conversationId, recentMessages);
   const allOutboxEntries = useOutboxEntries(chatStore);
   const reaction = useOperationMutation('setMessageReaction', { onError: onReactionError });
   const pendingReaction = reaction.isPending ? reaction.variables : null;

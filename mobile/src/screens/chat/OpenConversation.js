@@ -22,6 +22,7 @@ export function OpenConversation({ conversationId, conversation, chatStore }) {
   const { showErrorToast } = useToast();
   const peer = usePeer(conversationId, conversation?.status);
   const messagesQuery = useMessages(chatStore, conversationId, {
+    recentMessages: conversation?.recentMessages,
     onReactionError: error => showErrorToast(error),
   });
   const inputRef = useRef(null);

@@ -158,10 +158,11 @@ describe('render counts', () => {
   async function openHistory() {
     const renderSpy = jest.spyOn(messageBubble, 'BubbleText');
     const scenario = await renderChatScenario(({ member, createNumberedMessages }) =>
-      createNumberedMessages(member, 25)
+      createNumberedMessages(member, 25, { readAt: 1 })
     );
     await openConversation();
-    await findOwnMessage('Message 25', 'Sent');
+    // Only the live history has read ticks; the copy shown before it has none.
+    await findOwnMessage('Message 25', 'Read');
     const mountedBodies = renderSpy.mock.calls.map(([{ message }]) => message.body);
     renderSpy.mockClear();
     const listRerenderedBodies = () =>

@@ -11,8 +11,8 @@ import {
 
 import { subscribeToQuery } from '../subscriptions';
 
-function toListRow({ id, status, lastMessage, lastMessageAt, unreadCounts }) {
-  return { id, status, lastMessage, lastMessageAt, unreadCounts };
+function toListRow({ id, status, lastMessage, lastMessageAt, recentMessages, unreadCounts }) {
+  return { id, status, lastMessage, lastMessageAt, recentMessages, unreadCounts };
 }
 
 export function subscribeToConversations(db, { userId, rowCount }, onData, onError) {

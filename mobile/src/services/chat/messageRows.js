@@ -19,6 +19,18 @@ export function mergeMessages({ history, outboxEntries, userId }) {
   return [...history, ...pendingMessages];
 }
 
+/**
+ * Returns what to show until the live history arrives: the device's `cachedMessages`, continued by
+ * the conversation's `recentMessages`. Without an overlap there may be a gap, so the cache is unused.
+ */
+export function mergeSavedMessages(cachedMessages, recentMessages = []) {
+  const lastCachedTime = cachedMessages.at(-1)?.sentAt ?? 0;
+  const newerMessages = recentMessages.filter(message => message.sentAt > lastCachedTime);
+  if (newerMessages.length === 0) return cachedMessages;
+  const hasOverlap = newerMessages.length < recentMessages.length;
+  return hasOverlap ? [...cachedMessages, ...newerMessages] : newerMessages;
+}
+
 /** Returns 'sending', 'failed', 'sent' or 'read'. */
 export function getDeliveryStatus(message) {
   return message.status ?? (message.readAt ? 'read' : 'sent');
