@@ -1,14 +1,15 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { TYPOGRAPHY } from './theme';
 
+// Paper's Babel plugin cannot isolate MD3DarkTheme or MD3LightTheme; either bundles every component.
 export function createPaperTheme({ colors, isDark }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: TYPOGRAPHY.body.fontFamily } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryTint,
