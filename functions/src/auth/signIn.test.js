@@ -119,6 +119,30 @@ describe('sending a code', () => {
 
     expect(backend.mailer.sentMail.at(-1).to).toBe(email);
   });
+
+  test('failed sends do not count toward the hourly limit of the address', async () => {
+    const email = createEmail();
+    backend.mailer.isFailing = true;
+    for (let index = 0; index < 7; index += 1) {
+      await expect(requestCode(email)).rejects.toMatchObject({ code: 'CODE_NOT_SENT' });
+    }
+    backend.mailer.isFailing = false;
+
+    await requestCode(email);
+
+    expect(backend.mailer.sentMail.at(-1).to).toBe(email);
+  });
+
+  test('a failed resend leaves the earlier code valid', async () => {
+    const { email, userId } = await backend.createAccount();
+    const code = await requestCode(email);
+    backend.clock.advanceTime(MINUTE_MS);
+    backend.mailer.isFailing = true;
+
+    await expect(requestCode(email)).rejects.toMatchObject({ code: 'CODE_NOT_SENT' });
+
+    expect(await verifyCode(email, code)).toBe(userId);
+  });
 });
 
 describe('verifying a code', () => {

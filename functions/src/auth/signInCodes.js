@@ -8,21 +8,25 @@ import {
 import { DAY_MS, HOUR_MS } from '@toran/domain/time';
 
 import { OperationError } from '../core/OperationError.js';
-import { consumeRateLimits } from '../core/rateLimits.js';
+import { consumeRateLimits, refundRateLimits } from '../core/rateLimits.js';
 import { createSignature, isSignatureValid } from '../core/signing.js';
 import { getTranslator } from '../core/translate.js';
 import { getMailRecipient } from './addresses.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 
-function getSendLimits({ ipAddress }, address) {
+function getAddressLimits(address) {
   const errorCode = 'TOO_MANY_CODES';
   return [
     { name: 'codesPerDay', key: address, limit: 12, windowMs: DAY_MS, errorCode },
     { name: 'codesPerHour', key: address, limit: 6, windowMs: HOUR_MS, errorCode },
-    // Mobile carriers put many subscribers behind one address.
-    { name: 'codesPerIpAddress', key: ipAddress, limit: 60, windowMs: HOUR_MS, errorCode },
   ];
+}
+
+// Mobile carriers put many subscribers behind one address.
+function getIpAddressLimit({ ipAddress }) {
+  const errorCode = 'TOO_MANY_CODES';
+  return { name: 'codesPerIpAddress', key: ipAddress, limit: 60, windowMs: HOUR_MS, errorCode };
 }
 
 export function getSignInCodeRef(context, address) {
@@ -41,13 +45,9 @@ export async function sendCode(context, { address, languageCode, purpose = 'sign
   const ref = getSignInCodeRef(context, address);
   const sentAt = context.clock.getTime();
   if (sentAt < (await ref.get()).get('sentAt') + RESEND_DELAY_MS) return;
-  await consumeRateLimits(context, getSendLimits(context, address));
+  await consumeRateLimits(context, [...getAddressLimits(address), getIpAddressLimit(context)]);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const expiresAt = sentAt + SIGN_IN_CODE_LIFETIME_MS;
-  const codeHash = createSignature(context, 'code', `${address}:${code}`);
-  await ref.set({ codeHash, attemptCount: 0, sentAt, expiresAt, deleteAt: new Date(expiresAt) });
-
   const t = getTranslator(languageCode);
   try {
     await context.mailer.sendMail({
@@ -56,9 +56,15 @@ export async function sendCode(context, { address, languageCode, purpose = 'sign
       text: t(`mail.code.${purpose}.text`, { code }),
     });
   } catch (error) {
-    await ref.delete();
+    // Retries during an SMTP outage must not lock the address out once the outage has ended.
+    await refundRateLimits(context, getAddressLimits(address));
     throw new OperationError('CODE_NOT_SENT', `sendMail failed with code=${error.code}`);
   }
+
+  // Stored last, so that a failed send keeps the earlier code valid and grants no new attempts.
+  const expiresAt = sentAt + SIGN_IN_CODE_LIFETIME_MS;
+  const codeHash = createSignature(context, 'code', `${address}:${code}`);
+  await ref.set({ codeHash, attemptCount: 0, sentAt, expiresAt, deleteAt: new Date(expiresAt) });
 }
 
 /** Throws unless `code` is the current code of `address`. A correct code works once. */

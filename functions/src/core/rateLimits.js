@@ -1,6 +1,10 @@
 import { OperationError } from './OperationError.js';
 import { createSignature } from './signing.js';
 
+function getCounterRef(context, { name, key = context.userId }) {
+  return context.db.doc(`rateLimits/${createSignature(context, name, key)}`);
+}
+
 /**
  * Reads a rolling-window counter in `transaction` and throws if it is full. Returns `recordUse`,
  * which the caller invokes after its own reads. `key` defaults to the caller's user id.
@@ -8,10 +12,10 @@ import { createSignature } from './signing.js';
 export async function checkRateLimit(
   transaction,
   context,
-  { name, limit, windowMs, key = context.userId, errorCode = 'RATE_LIMITED' }
+  { name, limit, windowMs, key, errorCode = 'RATE_LIMITED' }
 ) {
   const currentTime = context.clock.getTime();
-  const ref = context.db.doc(`rateLimits/${createSignature(context, name, key)}`);
+  const ref = getCounterRef(context, { name, key });
   const snapshot = await transaction.get(ref);
   const useTimes = (snapshot.get('useTimes') ?? []).filter(time => time > currentTime - windowMs);
   if (useTimes.length >= limit) {
@@ -36,5 +40,15 @@ export async function consumeRateLimits(context, rateLimits) {
       recorders.push(await checkRateLimit(transaction, context, rateLimit));
     }
     recorders.forEach(recordUse => recordUse());
+  });
+}
+
+/** Removes the latest use from every entry of `rateLimits`, after an action that had no effect. */
+export async function refundRateLimits(context, rateLimits) {
+  await context.db.runTransaction(async transaction => {
+    const refs = rateLimits.map(rateLimit => getCounterRef(context, rateLimit));
+    for (const snapshot of await transaction.getAll(...refs)) {
+      transaction.update(snapshot.ref, { useTimes: snapshot.get('useTimes').slice(0, -1) });
+    }
   });
 }
