@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { assertRecentSignIn } from '../auth/recentSignIn.js';
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
+import { listChangedFields } from '../core/changedFields.js';
 import { OperationError } from '../core/OperationError.js';
 import { readProfile, writeProfile } from '../core/profileStore.js';
 import { startAccountDeletion } from './accountDeletion.js';
@@ -17,14 +18,15 @@ export const updateVisibility = {
 
   async handleRequest(changes, context) {
     const { db, userId } = context;
-    await db.runTransaction(async transaction => {
+    const changedFields = await db.runTransaction(async transaction => {
       const previousProfile = await readProfile(transaction, context, userId);
       if (!previousProfile) {
         throw new OperationError('PROFILE_REQUIRED', `userId=${userId} has no profile`);
       }
       writeProfile(transaction, context, { previousProfile, changes });
+      return listChangedFields(previousProfile, changes);
     });
-    await context.lifecycle.handleProfileChange(context, { userId });
+    await context.lifecycle.handleProfileChange(context, { userId, changedFields });
   },
 };
 

@@ -1,5 +1,6 @@
 import { redactProposal, removeVoter } from '@toran/domain/proposalState';
 
+import { isChangeLimitedTo } from '../core/changedFields.js';
 import { readProfile } from '../core/profileStore.js';
 import { isCandidateAvailable } from './availability.js';
 import { queryGroupsOfUser } from './groupStore.js';
@@ -15,6 +16,8 @@ import {
   updateOpenProposal,
   updateProposalIfOpen,
 } from './proposalStore.js';
+
+const FIELDS_WITHOUT_CARD_EFFECT = ['bio', 'geoHash', 'showInPlaces'];
 
 export function queryCandidateLinks({ db }, candidateUserId) {
   return db.collection('proposalCandidates').where('candidateUserId', '==', candidateUserId);
@@ -55,7 +58,9 @@ function refreshCard(context, proposalId) {
 }
 
 /** Refreshes the open proposals of which `userId` is the candidate or the seeker. */
-export async function handleProfileChange(context, { userId }) {
+export async function handleProfileChange(context, { userId, changedFields }) {
+  if (isChangeLimitedTo(FIELDS_WITHOUT_CARD_EFFECT, changedFields)) return;
+
   const snapshots = await Promise.all([
     queryCandidateLinks(context, userId).where('closesAt', '>', context.clock.getTime()).get(),
     queryProposalsOfViewer(context, userId)

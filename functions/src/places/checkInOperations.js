@@ -94,7 +94,7 @@ export const createCheckIn = {
     });
 
     if (shouldShowInPlaces) {
-      await lifecycle.handleProfileChange(context, { userId });
+      await lifecycle.handleProfileChange(context, { userId, changedFields: ['showInPlaces'] });
     }
     await lifecycle.handleCheckInChange(context, { userId, placeId });
     return { expiresAt };

@@ -68,7 +68,10 @@ describe('updateProfile', () => {
 
     await updateProfile(member);
 
-    expect(handleProfileChange).toHaveBeenCalledWith(expect.anything(), { userId: member.userId });
+    expect(handleProfileChange).toHaveBeenCalledWith(expect.anything(), {
+      userId: member.userId,
+      changedFields: expect.arrayContaining(['tradition', 'bio']),
+    });
   });
 
   test('refuses the 11th location change in 24 hours', async () => {

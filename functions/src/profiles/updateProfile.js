@@ -2,6 +2,7 @@ import { profileDetailsSchema } from '@toran/domain/profileSchemas';
 import { DAY_MS } from '@toran/domain/time';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
+import { listChangedFields } from '../core/changedFields.js';
 import { writeProfile } from '../core/profileStore.js';
 import { checkRateLimit } from '../core/rateLimits.js';
 import { deriveLocationFields, deriveZodiacFields } from './derivedFields.js';
@@ -22,18 +23,17 @@ export const updateProfile = {
   async handleRequest(fields, context) {
     const location = deriveLocationFields(fields);
 
-    await context.db.runTransaction(async transaction => {
+    const changedFields = await context.db.runTransaction(async transaction => {
       const profile = await readOwnProfile(transaction, context);
       if (location.cityId !== profile.cityId || location.geoHash !== profile.geoHash) {
         const recordUse = await checkRateLimit(transaction, context, LOCATION_RATE_LIMIT);
         recordUse();
       }
       const zodiacFields = deriveZodiacFields({ ...fields, birthDate: profile.birthDate });
-      writeProfile(transaction, context, {
-        previousProfile: profile,
-        changes: { ...fields, ...location, ...zodiacFields },
-      });
+      const changes = { ...fields, ...location, ...zodiacFields };
+      writeProfile(transaction, context, { previousProfile: profile, changes });
+      return listChangedFields(profile, changes);
     });
-    await context.lifecycle.handleProfileChange(context, { userId: context.userId });
+    await context.lifecycle.handleProfileChange(context, { userId: context.userId, changedFields });
   },
 };

@@ -89,11 +89,3 @@ export async function syncPairs(context, query) {
     await Promise.all(chunk.map(snapshot => syncPair(context, snapshot.ref)));
   }
 }
-
-export function syncUserPairs(context, { userId }) {
-  const candidates = context.db.collection('sacredCandidates');
-  return syncPairs(
-    context,
-    candidates.where('userIds', 'array-contains', userId).where('hasOpenSide', '==', true)
-  );
-}

@@ -1,9 +1,26 @@
 import { drainQuery } from '../core/batches.js';
-import { syncPair, syncUserPairs } from './cards.js';
+import { isChangeLimitedTo } from '../core/changedFields.js';
+import { syncPair, syncPairs } from './cards.js';
 import { getCandidateRef } from './pairs.js';
 
-export const handleProfileChange = syncUserPairs;
-export const handleCheckInChange = syncUserPairs;
+const FIELDS_WITHOUT_CARD_EFFECT = ['bio', 'city', 'cityId', 'geoHash', 'showCity', 'showInPlaces'];
+
+function queryOpenPairs({ db }, userId) {
+  return db
+    .collection('sacredCandidates')
+    .where('userIds', 'array-contains', userId)
+    .where('hasOpenSide', '==', true);
+}
+
+export async function handleProfileChange(context, { userId, changedFields }) {
+  if (isChangeLimitedTo(FIELDS_WITHOUT_CARD_EFFECT, changedFields)) return;
+  await syncPairs(context, queryOpenPairs(context, userId));
+}
+
+// A mutual pair no longer depends on a shared check-in.
+export function handleCheckInChange(context, { userId }) {
+  return syncPairs(context, queryOpenPairs(context, userId).where('wasMutual', '==', false));
+}
 
 export function handleBlockChange(context, { blockerId, blockedId }) {
   return syncPair(context, getCandidateRef(context, [blockerId, blockedId]));

@@ -67,7 +67,7 @@ export function areProfilesEligible(profileA, profileB) {
 
 /**
  * Reads everything that decides a pair's cards. `profiles` is keyed by side. Check-ins are read
- * outside `transaction`, which avoids range locks; a change to one runs `syncUserPairs` anyway.
+ * outside `transaction`, which avoids range locks; a change to one runs `handleCheckInChange`.
  */
 export async function readPair(transaction, context, userIds) {
   const ref = getCandidateRef(context, userIds);
