@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const RULES_TESTS = '**/*.rules.test.js';
+const LOAD_TEST = 'functions/src/core/load.test.js';
 const EMULATOR_TIMEOUTS = { testTimeout: 60_000, hookTimeout: 60_000 };
 
 export default defineConfig({
@@ -17,11 +18,12 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{functions,bench}/**/*.test.js'],
-          exclude: [RULES_TESTS, '**/node_modules/**'],
+          exclude: [RULES_TESTS, LOAD_TEST, '**/node_modules/**'],
           ...EMULATOR_TIMEOUTS,
         },
       },
       { test: { name: 'rules', include: [`functions/${RULES_TESTS}`], ...EMULATOR_TIMEOUTS } },
+      { test: { name: 'load', include: [LOAD_TEST], ...EMULATOR_TIMEOUTS } },
     ],
   },
 });
