@@ -37,7 +37,7 @@ function VoteRow({ person, vote, isOpen }) {
             {person.relation && (
               <Text variant={variants.caption}>{t(`family.relation.${person.relation}`)}</Text>
             )}
-          </View>{' '}
+          </View>
           {vote && (
             <View role="img" aria-label={statusLabel}>
               <Icon size={24} {...ICON_BY_VALUE[vote.value]} />
