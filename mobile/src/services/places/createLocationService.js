@@ -26,6 +26,8 @@ export function createLocationService() {
     async getCurrentPosition() {
       const { coords } = await Location.getCurrentPositionAsync({
         accuracy: Location.Accuracy.High,
+        // Closing Android's accuracy dialog resumes the app, whose refetch would open it again.
+        mayShowUserSettingsDialog: false,
       });
       return { lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy };
     },
