@@ -11,6 +11,7 @@ const fileService = {
     onProgress?.(1);
   },
   deleteFile: async uri => URL.revokeObjectURL(uri),
+  async deleteTemporaryFiles() {},
   readAssetText: async assetModule => (await fetch(Asset.fromModule(assetModule).uri)).text(),
 };
 

@@ -23,6 +23,7 @@ function createDeviceStandIns() {
         onProgress?.(1);
       }),
       deleteFile: jest.fn(async () => {}),
+      deleteTemporaryFiles: jest.fn(async () => {}),
       readAssetText: assetPath => readFile(assetPath, 'utf8'),
     },
     shareService: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },

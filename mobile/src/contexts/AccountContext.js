@@ -8,11 +8,11 @@ import { useServices } from './ServicesContext';
 
 const AccountContext = createContext(null);
 
-function createAccount(auth, userId) {
+function createAccount(services, userId) {
   const storage = createAccountStorage(userId ?? 'signedOut');
   function signOut() {
     storage.close();
-    return signOutOfDevice(auth);
+    return signOutOfDevice(services);
   }
   const queryClient = createQueryClient({
     onError: error => error.code === 'SESSION_EXPIRED' && signOut(),
@@ -22,8 +22,8 @@ function createAccount(auth, userId) {
 
 /** Holds one account's storage and query cache. Mount it with `key={userId}`. */
 export function AccountProvider({ userId, children }) {
-  const { auth } = useServices();
-  const [account] = useState(() => createAccount(auth, userId));
+  const services = useServices();
+  const [account] = useState(() => createAccount(services, userId));
 
   useEffect(() => () => account.storage.close(), [account]);
 

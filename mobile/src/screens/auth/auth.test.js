@@ -99,13 +99,14 @@ describe('session', () => {
     const account = await backend.createMember({ status: 'suspended' });
     const listAccountKeys = async () =>
       (await AsyncStorage.getAllKeys()).filter(key => key.includes(account.userId));
-    await renderApp({ account });
+    const { services } = await renderApp({ account });
     await waitFor(async () => expect(await listAccountKeys()).not.toEqual([]));
 
     await pressButton('Sign out');
 
     await screen.findByText('Continue with phone');
     expect(await listAccountKeys()).toEqual([]);
+    await waitFor(() => expect(services.fileService.deleteTemporaryFiles).toHaveBeenCalled());
   });
 });
 

@@ -23,8 +23,12 @@ export async function signInWithPassword(auth, { email, password }) {
   await signInWithEmailAndPassword(auth, email, password);
 }
 
-export async function signOutOfDevice(auth) {
+export async function signOutOfDevice({ auth, fileService }) {
   await clearAccountData();
   await signOut(auth);
-  await Image.clearDiskCache();
+  await Promise.all([
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+    fileService.deleteTemporaryFiles(),
+  ]);
 }

@@ -1,7 +1,16 @@
 import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { AppError } from '../errors';
+
+export const SHARED_DIRECTORY_NAME = 'Shared';
+// The other three are where expo-camera, expo-image-manipulator and expo-image-picker write.
+const TEMPORARY_DIRECTORY_NAMES = [
+  SHARED_DIRECTORY_NAME,
+  'Camera',
+  'ImageManipulator',
+  'ImagePicker',
+];
 
 export const fileService = {
   /** Streams the file from disk, since React Native cannot build a Blob from an ArrayBuffer. */
@@ -21,6 +30,14 @@ export const fileService = {
   async deleteFile(uri) {
     const file = new File(uri);
     if (file.exists) file.delete();
+  },
+
+  /** Deletes the data exports and the copies of photos that are in the cache directory. */
+  async deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 
   async readAssetText(assetModule) {
