@@ -1,0 +1,152 @@
+import { useTestBackend } from '@toran/dev/backend/useTestBackend';
+import { createPortraitMember } from '@toran/dev/fixtures/media';
+import {
+  createMutualPair,
+  createSacredPair,
+  findCards,
+  introduceMembers,
+  listCards,
+  respondToCard,
+  writeSacredCheckIn,
+} from '@toran/dev/fixtures/sacredConnect';
+import { describe, expect, test } from 'vitest';
+
+const backend = useTestBackend();
+
+/** Returns every document that rules let `account` read, with its update time. */
+async function recordObservableState({ userId }) {
+  const { db } = backend;
+  const snapshots = await Promise.all([
+    db.collection('sacredCards').where('viewerId', '==', userId).get(),
+    db.collection('inboxItems').where('recipientId', '==', userId).get(),
+    db.collection('matches').where('userIds', 'array-contains', userId).get(),
+    db.collection('conversations').where('participantIds', 'array-contains', userId).get(),
+    db.collection('checkIns').where('userId', '==', userId).get(),
+  ]);
+  return snapshots
+    .flatMap(snapshot => snapshot.docs)
+    .map(doc => ({ path: doc.ref.path, updateTime: doc.updateTime.valueOf(), ...doc.data() }));
+}
+
+describe('anonymity', () => {
+  test("nothing received before both reveal holds the other's id, name, photo or place", async () => {
+    const viewer = await backend.createMember();
+    const peer = await createPortraitMember(backend, 'man-01', { firstName: 'Rohan' });
+    const placeId = await introduceMembers(backend, [viewer, peer]);
+    const [{ id: cardId }] = await listCards(backend, viewer);
+    const received = [await backend.callOperation(viewer, 'findSacredCards')];
+
+    for (const [member, action] of [
+      [viewer, 'connect'],
+      [peer, 'connect'],
+      [viewer, 'reveal'],
+    ]) {
+      if (member === peer) await respondToCard(backend, peer, action);
+      else
+        received.push(
+          await backend.callOperation(viewer, 'respondToSacredCard', { cardId, action })
+        );
+      received.push(await recordObservableState(viewer));
+    }
+    received.push(await backend.lifecycle.exportAccountData(backend.context, viewer));
+
+    const [{ id: photoId, path }] = peer.profile.photos;
+    const text = JSON.stringify(received);
+    expect(text).toContain('data:image/jpeg');
+    expect([peer.userId, 'Rohan', photoId, path].filter(secret => text.includes(secret))).toEqual(
+      []
+    );
+    expect(JSON.stringify(await listCards(backend, viewer))).not.toContain(placeId);
+  });
+
+  test.each(['connect', 'skip'])('a one-sided %s changes nothing for the other', async action => {
+    const { viewer, peer } = await createSacredPair(backend);
+    const stateBefore = await recordObservableState(viewer);
+
+    await respondToCard(backend, peer, action);
+
+    expect(await recordObservableState(viewer)).toEqual(stateBefore);
+  });
+
+  test.each(['reveal', 'skip'])(
+    'a one-sided %s of a mutual pair changes nothing for the other',
+    async action => {
+      const { viewer, peer } = await createMutualPair(backend);
+      const stateBefore = await recordObservableState(viewer);
+
+      await respondToCard(backend, peer, action);
+
+      expect(await recordObservableState(viewer)).toEqual(stateBefore);
+    }
+  );
+
+  test('a card is issued even when the other has already skipped', async () => {
+    const [viewer, peer] = await Promise.all([backend.createMember(), backend.createMember()]);
+    await Promise.all(
+      [viewer, peer].map(member => writeSacredCheckIn(backend, member, 'skip-place'))
+    );
+    await findCards(backend, peer);
+    await respondToCard(backend, peer, 'skip');
+
+    expect(await findCards(backend, viewer)).toMatchObject([{ state: 'new' }]);
+  });
+});
+
+describe('reports and blocks', () => {
+  async function reportAndBlock(viewer) {
+    const [{ id: cardId }] = await listCards(backend, viewer);
+    await backend.callOperation(viewer, 'reportSacredCard', {
+      cardId,
+      reason: 'other',
+      note: '',
+      shouldBlock: true,
+    });
+  }
+
+  test('a card report names its target for the moderator', async () => {
+    const { viewer, peer } = await createSacredPair(backend);
+
+    await reportAndBlock(viewer);
+
+    expect(await backend.listDocuments('reports', { reporterId: viewer.userId })).toMatchObject([
+      { targetUserId: peer.userId, source: 'sacred' },
+    ]);
+  });
+
+  test('a card block leaves the profile visible outside Sacred Connect', async () => {
+    const { viewer, peer } = await createSacredPair(backend);
+
+    await reportAndBlock(viewer);
+
+    const { summaries } = await backend.callOperation(viewer, 'getMemberSummaries', {
+      userIds: [peer.userId],
+    });
+    expect(summaries).toMatchObject([{ isAvailable: true }]);
+  });
+
+  test('a card report and block put nothing about the person in the export', async () => {
+    const { viewer, peer } = await createSacredPair(backend);
+
+    await reportAndBlock(viewer);
+
+    const exportedData = await backend.lifecycle.exportAccountData(backend.context, viewer);
+    expect(JSON.stringify(exportedData)).not.toMatch(new RegExp(`${peer.userId}|Rohan`));
+  });
+
+  test('unblocking a member restores neither card', async () => {
+    const { viewer, peer } = await createMutualPair(backend);
+    await backend.callOperation(viewer, 'blockMember', { userId: peer.userId });
+
+    await backend.callOperation(viewer, 'unblockMember', { userId: peer.userId });
+
+    expect([await findCards(backend, viewer), await findCards(backend, peer)]).toEqual([[], []]);
+  });
+
+  test('a member block removes both cards', async () => {
+    const { viewer, peer } = await createMutualPair(backend);
+
+    await backend.callOperation(viewer, 'blockMember', { userId: peer.userId });
+
+    expect([await listCards(backend, viewer), await listCards(backend, peer)]).toEqual([[], []]);
+  });
+});
