@@ -2,6 +2,9 @@ import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
+// West of UTC, a calendar date that is parsed as a UTC instant displays as the previous day.
+process.env.TZ = 'America/New_York';
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',

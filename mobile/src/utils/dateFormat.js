@@ -19,12 +19,13 @@ const formatterCache = new Map();
 function getFormatter(languageCode, formatName) {
   const key = `${languageCode}:${formatName}`;
   if (!formatterCache.has(key)) {
-    const hour12 = getCalendars()[0]?.uses24hourClock === false;
+    // With `hour12`, Hermes selects h11 or h24 for some locales and prints 0:30 pm or 24:30.
+    const hourCycle = getCalendars()[0]?.uses24hourClock === false ? 'h12' : 'h23';
     // The English catalog is British English.
     const locale = languageCode === 'en' ? 'en-GB' : languageCode;
     formatterCache.set(
       key,
-      new Intl.DateTimeFormat(locale, { ...FORMAT_OPTIONS[formatName], hour12 })
+      new Intl.DateTimeFormat(locale, { ...FORMAT_OPTIONS[formatName], hourCycle })
     );
   }
   return formatterCache.get(key);

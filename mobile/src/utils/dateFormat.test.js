@@ -1,0 +1,24 @@
+import { getCalendars } from 'expo-localization';
+
+import { createDateFormat } from './dateFormat';
+
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn(() => []) }));
+
+test('a birth date keeps its day in America/New_York', () => {
+  expect(new Date('1995-03-21').getDate()).toBe(20);
+
+  expect(createDateFormat(null, 'en').formatCalendarDate('1995-03-21')).toBe('21 March 1995');
+});
+
+test.each([
+  { languageCode: 'en', uses24hourClock: false, time: '12:30', expected: /^12:30\spm$/ },
+  { languageCode: 'hi', uses24hourClock: true, time: '00:30', expected: /^00?:30$/ },
+])(
+  '$time in $languageCode follows uses24hourClock=$uses24hourClock',
+  ({ languageCode, uses24hourClock, time, expected }) => {
+    getCalendars.mockReturnValue([{ uses24hourClock }]);
+    const { formatTime } = createDateFormat(null, languageCode);
+
+    expect(formatTime(new Date(`2026-03-21T${time}`).getTime())).toMatch(expected);
+  }
+);
