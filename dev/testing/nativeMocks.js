@@ -11,10 +11,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock.js').bottomSheetMock);
 
 jest.mock('@react-native-community/netinfo', () => {
   const { simulatedNetInfo } = jest.requireActual('./simulatedDevice.js');

@@ -4,6 +4,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { createStyles } from '../styles/createStyles';
 import { IconButton } from './IconButton';
 import { getPhotoSource } from './Photo';
@@ -89,7 +90,9 @@ function ViewerContent({ photos, sources, initialIndex = 0, label, onClose }) {
 
 /** Shows profile `photos` full screen, or image `sources`, which are never cached. */
 export function PhotoViewer({ isOpen, ...contentProps }) {
-  if (!isOpen) {
+  // A modal would also cover the screen that a notification or a new match opens.
+  const isScreenFocused = useIsScreenFocused();
+  if (!isOpen || !isScreenFocused) {
     return null;
   }
   // A modal is a separate native window, with its own insets and gesture root.

@@ -2,15 +2,17 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../contexts/ServicesContext';
 import { TextInputContext } from '../contexts/TextInputContext';
+import { useBackButton } from '../hooks/useBackButton';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { createStyles } from '../styles/createStyles';
 import { useTheme } from '../styles/ThemeProvider';
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
 // The library's backdrop, background and handle have English-only accessibility labels.
@@ -83,19 +85,13 @@ function PresentedSheet({ onClose, ...contentProps }) {
   const route = useContext(NavigationRouteContext);
   const modalRef = useRef(null);
   const topInset = insets.top + spacing.xl;
+  useSheetRegistration();
+  useBackButton(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current.present();
   }, []);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
 
   // The library also reports the dismissal that follows unmounting. Calling `onClose` then could
   // close the next sheet that the parent opened.

@@ -11,6 +11,7 @@ import { ChipGroup } from './ChipGroup';
 import { CodeField } from './CodeField';
 import { CountBadge } from './CountBadge';
 import { Sheet } from './Sheet';
+import { SheetProvider } from './SheetProvider';
 import { Text } from './Text';
 import { TextField } from './TextField';
 import { ToastProvider, useToast } from './ToastProvider';
@@ -18,7 +19,9 @@ import { ToastProvider, useToast } from './ToastProvider';
 async function renderComponent(element) {
   render(
     <I18nextProvider i18n={await createI18n()}>
-      <ServicesContext value={{}}>{element}</ServicesContext>
+      <ServicesContext value={{}}>
+        <SheetProvider>{element}</SheetProvider>
+      </ServicesContext>
     </I18nextProvider>
   );
 }
@@ -113,6 +116,24 @@ test('the Android back button closes a Sheet', async () => {
   act(() => void handleBackPress());
 
   expect(screen.queryByText('Filters')).toBeNull();
+});
+
+test('a Sheet hides its screen from screen readers until it closes', async () => {
+  function FilteredScreen() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <>
+        <Text>Results</Text>
+        <Sheet title="Filters" isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      </>
+    );
+  }
+  await renderComponent(<FilteredScreen />);
+  expect(screen.queryByText('Results')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByText('Results')).toBeOnTheScreen();
 });
 
 test('AppErrorBoundary renders the app again after a retry', async () => {

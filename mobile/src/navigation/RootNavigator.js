@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { SheetProvider } from '../components/SheetProvider';
 import { usePendingRoute } from '../contexts/PendingRouteContext';
 import { useSession } from '../contexts/SessionContext';
 import { useTheme } from '../styles/ThemeProvider';
@@ -50,7 +50,7 @@ function AudienceNavigator({ audience }) {
       documentTitle={{ formatter: () => t('app.name') }}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator
           initialRouteName={homeRouteName}
           screenOptions={{
@@ -64,7 +64,7 @@ function AudienceNavigator({ audience }) {
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetProvider>
       {isReady &&
         listOverlays(audience).map(({ component: Overlay }, index) => <Overlay key={index} />)}
     </NavigationContainer>

@@ -3,14 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +13,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useSession } from '../../contexts/SessionContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { isDelivered } from '../../services/chat/messageRows';
 import { createStyles } from '../../styles/createStyles';
 import { BubbleFrame, BubbleText } from './MessageBubble';
@@ -61,14 +55,11 @@ export function MessageMenu({ message, pageY, canSend, onReact, onReply, onClose
   // The two spacers share the free height in this ratio, which keeps the menu on screen.
   const topFraction = pageY ? Math.min(pageY / windowHeight, 1) : 0.5;
 
+  useBackButton(onClose);
+
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   function handleReact(emoji) {
     selectionAsync();

@@ -53,7 +53,8 @@ export function OpenConversation({ conversationId, conversation, chatStore }) {
 
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={Boolean(menuTarget)}>
+      {/* If this view were flattened, changing `aria-hidden` would reparent the native list. */}
+      <View collapsable={false} style={styles.fill} aria-hidden={Boolean(menuTarget)}>
         <Screen
           header={
             <ConversationHeader conversationId={conversationId} peer={peer} canSend={canSend} />

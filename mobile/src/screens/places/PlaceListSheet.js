@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { useBackButton } from '../../hooks/useBackButton';
 import { createStyles } from '../../styles/createStyles';
 
 export const SNAP_INDEX = { collapsed: 0, half: 1, expanded: 2 };
@@ -24,6 +25,8 @@ export function PlaceListSheet({ ref, halfHeight, expandedHeight, legend, childr
   const legendStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: sheetTop.get() - LEGEND_HEIGHT }],
   }));
+
+  useBackButton(() => ref.current.snapToIndex(SNAP_INDEX.half), { isEnabled: isExpanded });
 
   // Pressing the handle is the accessible alternative to dragging it.
   const renderHandle = useCallback(

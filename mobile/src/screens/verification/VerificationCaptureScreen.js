@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useScreenCaptureBlock } from '../../hooks/useScreenCaptureBlock';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useCapture } from '../../hooks/verification/useCapture';
@@ -9,6 +10,8 @@ import { DocumentStep } from './DocumentStep';
 import { IdStep } from './IdStep';
 import { SelfieStep } from './SelfieStep';
 import { SendStep } from './SendStep';
+
+const PREVIOUS_STEP_BY_STEP = { id: 'document', selfie: 'id', send: 'selfie' };
 
 /** One screen for all four steps, so that leaving it deletes both pictures from the device. */
 export function VerificationCaptureScreen({ navigation }) {
@@ -30,6 +33,9 @@ export function VerificationCaptureScreen({ navigation }) {
     setStep(nextStep);
   }
 
+  const openPreviousStep = () => openStep(PREVIOUS_STEP_BY_STEP[step]);
+  useBackButton(openPreviousStep, { isEnabled: step !== 'document' && !submission.isPending });
+
   function retakePicture(cameraStep, setCapture) {
     setCapture(null);
     openStep(cameraStep);
@@ -49,7 +55,7 @@ export function VerificationCaptureScreen({ navigation }) {
           documentType={documentType}
           capture={idImage}
           onChange={setIdImage}
-          onBack={() => openStep('document')}
+          onBack={openPreviousStep}
           onContinue={() => openStep(selfie ? 'send' : 'selfie')}
         />
       )}
@@ -57,7 +63,7 @@ export function VerificationCaptureScreen({ navigation }) {
         <SelfieStep
           capture={selfie}
           onChange={setSelfie}
-          onBack={() => openStep('id')}
+          onBack={openPreviousStep}
           onContinue={() => openStep('send')}
         />
       )}
@@ -65,7 +71,7 @@ export function VerificationCaptureScreen({ navigation }) {
         <SendStep
           draft={{ documentType, idImage, selfie }}
           submission={submission}
-          onBack={() => openStep('selfie')}
+          onBack={openPreviousStep}
           onEditIdentity={() => navigation.navigate('EditIdentity')}
           onRetakeId={() => retakePicture('id', setIdImage)}
           onRetakeSelfie={() => retakePicture('selfie', setSelfie)}

@@ -2,11 +2,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { simulatedCamera } from '@toran/dev/testing/cameraMock';
 import { setAppState } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 
 import { AppError } from '../../services/errors';
 
@@ -74,6 +74,18 @@ test('a failed upload is retried without a new capture, and the status becomes p
 
   expect(await screen.findByText('We’re checking your ID')).toBeOnTheScreen();
   expect(simulatedCamera.pictureUris).toHaveLength(1);
+});
+
+test('the Android back button returns to the previous step and keeps its picture', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openVerification();
+  await openCamera();
+  await takePicture();
+
+  const [, handleBackPress] = addListener.mock.lastCall;
+  act(() => void handleBackPress());
+
+  expect(await screen.findByText('Can you read it clearly?')).toBeOnTheScreen();
 });
 
 test('an expired pose needs only a new selfie', async () => {
