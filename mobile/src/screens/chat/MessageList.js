@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
@@ -33,6 +34,23 @@ const getRowType = row => row.type;
 function DaySeparator({ time }) {
   const styles = useStyles();
   return <Tag label={useDateFormat().formatDay(time)} style={styles.day} />;
+}
+
+// The keyboard shrinks the list faster than FlashList's animated scroll follows the last row.
+function useScrollOnKeyboardShow(listRef, isAwayFromLatest) {
+  const wasAtLatestRef = useRef(false);
+
+  useEffect(() => {
+    const subscriptions = [
+      KeyboardEvents.addListener('keyboardWillShow', () => {
+        wasAtLatestRef.current = !isAwayFromLatest;
+      }),
+      KeyboardEvents.addListener('keyboardDidShow', () => {
+        if (wasAtLatestRef.current) listRef.current.scrollToEnd({ animated: true });
+      }),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, [listRef, isAwayFromLatest]);
 }
 
 function useScrollPosition(listRef, lastMessage) {
@@ -69,6 +87,7 @@ export function MessageList({
   const rows = useMemo(() => createMessageRows(messages, { hasOlder }), [messages, hasOlder]);
   const { targetId, jumpToMessage } = useQuoteJump({ listRef, rows, loadOlder });
   const { isAwayFromLatest, handleScroll } = useScrollPosition(listRef, messages.at(-1));
+  useScrollOnKeyboardShow(listRef, isAwayFromLatest);
   const setVisibleIds = useReadReceipts(conversationId, messages);
   useIncomingAnnouncement(messages.at(-1), peerName);
 
