@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles } from '../styles/createStyles';
+import { useTheme } from '../styles/ThemeProvider';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Tag } from './Tag';
@@ -31,6 +32,7 @@ export function VerifiedBadge({
   style,
 }) {
   const { t } = useTranslation();
+  const { sizes } = useTheme();
   const label = t('common.idVerified');
   const badge =
     variant === 'pill' ? (
@@ -40,8 +42,10 @@ export function VerifiedBadge({
     );
 
   if (isInteractive) {
+    // An icon's touch target extends beyond it without taking space in the layout.
+    const margin = variant === 'icon' ? (size - sizes.touchTarget) / 2 : 0;
     return (
-      <BadgeInfoButton label={label} style={style}>
+      <BadgeInfoButton label={label} style={[{ margin }, style]}>
         {badge}
       </BadgeInfoButton>
     );

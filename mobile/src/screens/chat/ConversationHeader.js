@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { useSession } from '../../contexts/SessionContext';
 import { createStyles } from '../../styles/createStyles';
 import { CallButtons } from '../calls/CallButtons';
@@ -51,17 +52,20 @@ export function ConversationHeader({ conversationId, peer, canSend }) {
   return (
     <>
       <ScreenHeader hasBorder right={buttons} style={styles.header}>
-        <Pressable
-          role="button"
-          aria-label={peer.name ?? t('chat.menu.viewProfile')}
-          accessibilityHint={t('chat.menu.viewProfile')}
-          disabled={peer.isUnavailable}
-          onPress={openProfile}
-          style={({ pressed }) => [styles.peer, pressed && styles.pressed]}
-        >
-          {width >= MIN_WIDTH_FOR_AVATAR && <PeerAvatar peer={peer} size={40} />}
-          <PeerName peer={peer} variant="headerName" />
-        </Pressable>
+        <View style={styles.identity}>
+          <Pressable
+            role="button"
+            aria-label={peer.name ?? t('chat.menu.viewProfile')}
+            accessibilityHint={t('chat.menu.viewProfile')}
+            disabled={peer.isUnavailable}
+            onPress={openProfile}
+            style={({ pressed }) => [styles.peer, pressed && styles.pressed]}
+          >
+            {width >= MIN_WIDTH_FOR_AVATAR && <PeerAvatar peer={peer} size={40} />}
+            <PeerName peer={peer} variant="headerName" />
+          </Pressable>
+          {peer.isVerified && <VerifiedBadge size={16} isInteractive />}
+        </View>
       </ScreenHeader>
       <SafetySheet
         isOpen={isMenuOpen}
@@ -78,6 +82,13 @@ export function ConversationHeader({ conversationId, peer, canSend }) {
 
 const useStyles = createStyles(({ opacities, sizes, spacing }) => ({
   header: { paddingRight: spacing.xs },
-  peer: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: sizes.touchTarget },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  peer: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.touchTarget,
+  },
   pressed: { opacity: opacities.pressed },
 }));

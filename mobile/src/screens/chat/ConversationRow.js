@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { CountBadge } from '../../components/CountBadge';
 import { Text } from '../../components/Text';
+import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { useSession } from '../../contexts/SessionContext';
 import { useDraft, useOutboxEntries } from '../../hooks/chat/useChatStore';
 import { usePeer } from '../../hooks/chat/usePeer';
@@ -71,7 +72,11 @@ export const ConversationRow = memo(function ConversationRow({ conversation, cha
       <PeerAvatar peer={peer} size={56} />
       <View style={styles.content}>
         <View style={[styles.line, styles.wrapping]}>
-          <PeerName peer={peer} variant="subheading" />
+          <PeerName
+            peer={peer}
+            variant="subheading"
+            badge={peer.isVerified && <VerifiedBadge size={16} />}
+          />
           <Text
             variant={isUnread ? 'captionStrong' : 'caption'}
             color={isUnread ? 'primary' : undefined}

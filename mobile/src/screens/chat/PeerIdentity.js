@@ -4,7 +4,6 @@ import { Icon } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { createStyles } from '../../styles/createStyles';
 
 /** The icon shows through when there is no photo, or none that can load while offline. */
@@ -25,7 +24,7 @@ export function PeerAvatar({ peer, size }) {
   );
 }
 
-export function PeerName({ peer, ...textProps }) {
+export function PeerName({ peer, badge, ...textProps }) {
   const styles = useStyles();
   if (!peer.name) return <Skeleton width={96} />;
   return (
@@ -33,7 +32,7 @@ export function PeerName({ peer, ...textProps }) {
       <Text numberOfLines={1} style={styles.name} {...textProps}>
         {peer.name}
       </Text>
-      {peer.isVerified && <VerifiedBadge size={16} />}
+      {badge}
     </View>
   );
 }

@@ -1,34 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ArchPhoto } from '../../components/ArchPhoto';
-import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../styles/createStyles';
 import { MemberName } from './MemberName';
 import { formatNameAndAge, joinFacts } from './memberText';
+import { MemberTouchArea } from './MemberTouchArea';
 
 /** A row that opens the member's profile. `action` wraps below it when the two do not fit. */
 export function MemberRow({ member, caption, marker, action }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
 
   return (
     <View style={styles.row}>
-      <PressableScale
-        aria-label={joinFacts([formatNameAndAge(t, member), caption])}
-        onPress={() => navigation.navigate('ProfileDetail', { userId: member.userId })}
-        style={styles.member}
-      >
+      <MemberTouchArea member={member} style={styles.member}>
         <ArchPhoto photo={member.photo} name={member.firstName} width={52} size="small" />
         <View style={styles.text}>
-          <MemberName member={member} />
+          <MemberName member={member} label={joinFacts([formatNameAndAge(t, member), caption])} />
           <Text variant="caption">{caption}</Text>
           {marker}
         </View>
-      </PressableScale>
+      </MemberTouchArea>
       {action}
     </View>
   );

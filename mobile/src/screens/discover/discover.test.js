@@ -81,6 +81,17 @@ test('acceptance check 3: Hindu vegetarians, Leo and Aries, with no tags score 8
   ]);
 });
 
+test('the badge on a card explains what was checked', async () => {
+  const [viewer] = await fixtures.createCityMembers([{}, ROHAN]);
+  await openDiscoverInOwnCity(viewer);
+
+  await pressButton('ID verified');
+
+  expect(
+    await screen.findByRole('heading', { name: 'What “ID verified” means' })
+  ).toBeOnTheScreen();
+});
+
 test('shows the empty state when the filters exclude everyone', async () => {
   const [viewer] = await fixtures.createCityMembers([
     {},

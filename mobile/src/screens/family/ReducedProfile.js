@@ -41,7 +41,8 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
 
-    marginTop: spacing.xs,
+    gap: spacing.sm,
+    marginVertical: spacing.sm,
     maxWidth: '100%',
   },
   name: { flexShrink: 1 },
