@@ -28,9 +28,10 @@ function setLaunchOptions({ portOffset, signInToken }) {
 function createTextScaleCss(textScalePercent) {
   const limitRules = Object.values(TYPOGRAPHY)
     .filter(({ maxFontScale }) => maxFontScale)
-    .map(({ fontSize, maxFontScale }) => {
+    .map(({ fontSize, lineHeight, maxFontScale }) => {
       const percent = Math.min(textScalePercent, Math.round(maxFontScale * 100));
-      return `[style*='font-size: ${fontSize}px'] { text-size-adjust: ${percent}% !important; }`;
+      const selector = `[style*='font-size: ${fontSize}px'][style*='line-height: ${lineHeight}px']`;
+      return `${selector} { text-size-adjust: ${percent}% !important; }`;
     });
   return [
     `body, input, textarea { text-size-adjust: ${textScalePercent}% !important; }`,

@@ -38,9 +38,7 @@ export function CompatibilityRing({ percent, size = 52, style }) {
           transform={`rotate(-90 ${center} ${center})`}
         />
       </Svg>
-      <Text variant="captionStrong" allowFontScaling={false}>
-        {t('common.percent', { percent })}
-      </Text>
+      <Text variant="ringLabel">{t('common.percent', { percent })}</Text>
     </View>
   );
 }

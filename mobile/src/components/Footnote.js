@@ -17,7 +17,7 @@ export function Footnote({ icon, text, align = 'left', style }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   centered: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 }));

@@ -35,11 +35,7 @@ export function Logo({ size = 36, hasWordmark = false, style }) {
         ))}
         <Path d="M32 40C36 43 35.5 48 32 52C28.5 48 28 43 32 40Z" fill={colors.marigold} />
       </Svg>
-      {hasWordmark && (
-        <Text variant="title" allowFontScaling={false}>
-          {t('app.name')}
-        </Text>
-      )}
+      {hasWordmark && <Text variant="wordmark">{t('app.name')}</Text>}
     </View>
   );
 }

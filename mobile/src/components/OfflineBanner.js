@@ -18,7 +18,7 @@ function Banner({ topInset }) {
   return (
     <View accessible role="status" style={[styles.banner, { marginTop: topInset }]}>
       <Icon name="cloud-offline-outline" size={16} color="background" />
-      <Text variant="caption" color="background" maxFontSizeMultiplier={1.4} style={styles.message}>
+      <Text variant="banner" color="background" style={styles.message}>
         {message}
       </Text>
     </View>

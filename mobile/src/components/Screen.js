@@ -19,12 +19,22 @@ function LightStatusBar() {
   return useIsScreenFocused() ? <StatusBar style="light" /> : null;
 }
 
-function ScrollingContent({ scrollRef, onRefresh, footerHeight, style, children }) {
+// Content fades out above the footer, so that a partly hidden line reads as scrollable.
+function FooterFade() {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
+  );
+}
+
+function ScrollingContent({ scrollRef, onScroll, onRefresh, footerHeight, style, children }) {
   const styles = useStyles();
   const refreshControlProps = useRefreshControlProps(onRefresh);
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
+      onScroll={onScroll}
       // Lets a hardware keyboard scroll content that has no control.
       tabIndex={0}
       bottomOffset={footerHeight + CARET_MARGIN}
@@ -48,6 +58,7 @@ function ScreenLayout({
   contentStyle,
   style,
   scrollRef,
+  onScroll,
   onRefresh,
   children,
 }) {
@@ -70,6 +81,7 @@ function ScreenLayout({
       {isScrollable ? (
         <ScrollingContent
           scrollRef={scrollRef}
+          onScroll={onScroll}
           onRefresh={onRefresh}
           footerHeight={footer ? footerHeight : 0}
           style={[styles.scrollingContent, sharedContentStyle]}
@@ -85,6 +97,7 @@ function ScreenLayout({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, !gradient && styles.opaque]}
           >
+            {isScrollable && !gradient && <FooterFade />}
             {footer}
           </View>
         </KeyboardStickyView>
@@ -124,6 +137,14 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.lg,
+  },
+  fade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
   },
   opaque: { backgroundColor: colors.background },
 }));

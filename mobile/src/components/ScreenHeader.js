@@ -33,7 +33,7 @@ export function ScreenHeader({
       <View style={styles.center}>
         {children ??
           (title ? (
-            <Text variant="subheading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            <Text variant="headerTitle" role="heading" numberOfLines={2}>
               {title}
             </Text>
           ) : null)}

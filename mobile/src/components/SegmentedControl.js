@@ -26,10 +26,9 @@ export function SegmentedControl({ options, value, onChange, style }) {
             style={[styles.segment, { minWidth }, isSelected && styles.selected]}
           >
             <Text
-              variant="label"
+              variant="segment"
               color={isSelected ? 'text' : 'textSecondary'}
               align="center"
-              maxFontSizeMultiplier={1.5}
               style={styles.label}
             >
               {label}
@@ -58,7 +57,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, sizes, spacing
     justifyContent: 'center',
     gap: 6,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.photo,
   },
   selected: {

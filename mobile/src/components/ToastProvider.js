@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { createStyles } from '../styles/createStyles';
 import { useTheme } from '../styles/ThemeProvider';
 import { Icon } from './Icon';
@@ -20,12 +21,13 @@ function Toast({ toast }) {
   const { durations } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const message = toast.error ? getErrorMessage(toast.error) : toast.message;
   useAnnouncement(message);
 
   return (
-    <View style={[styles.layer, { top: insets.top }]}>
+    <View style={[styles.layer, { top: insets.top }, !isOnline && styles.belowOfflineBanner]}>
       <Animated.View
         accessible
         role={toast.error ? 'alert' : 'status'}
@@ -84,6 +86,7 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     paddingHorizontal: spacing.screen,
     pointerEvents: 'none',
   },
+  belowOfflineBanner: { marginTop: spacing.xxl },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,8 +3,10 @@ import { TYPOGRAPHY } from './theme';
 // The Unicode blocks from Devanagari to Sinhala, which the bundled fonts do not cover.
 const INDIC_SCRIPT_PATTERN = /[\u0900-\u0dff]/;
 const INDIC_LINE_HEIGHT_RATIO = 1.55;
-// Indic glyphs are wider and taller than Latin ones, so long words overflow at display sizes.
-const INDIC_MAX_FONT_SIZE = 24;
+const INDIC_MAX_FONT_SIZE = 30;
+// Tamil and Sinhala have wide glyphs and long words, which overflow at display sizes.
+const WIDE_SCRIPT_PATTERN = /[\u0b80-\u0bff\u0d80-\u0dff]/;
+const WIDE_SCRIPT_MAX_FONT_SIZE = 24;
 
 /** Returns the font style of `variant` for the script that `text` is written in. */
 export function getFontStyle(variant, text) {
@@ -12,7 +14,10 @@ export function getFontStyle(variant, text) {
   if (!INDIC_SCRIPT_PATTERN.test(text)) {
     return { fontFamily, fontSize, lineHeight };
   }
-  const indicFontSize = Math.min(fontSize, INDIC_MAX_FONT_SIZE);
+  const maxFontSize = WIDE_SCRIPT_PATTERN.test(text)
+    ? WIDE_SCRIPT_MAX_FONT_SIZE
+    : INDIC_MAX_FONT_SIZE;
+  const indicFontSize = Math.min(fontSize, maxFontSize);
   return {
     fontFamily: 'System',
     fontWeight: systemFontWeight,

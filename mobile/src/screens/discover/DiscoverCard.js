@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { CompatibilityRing } from '../../components/CompatibilityRing';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import { createStyles } from '../../styles/createStyles';
 import { MemberName } from './MemberName';
 import { MemberPhotoCard } from './MemberPhotoCard';
@@ -13,6 +14,8 @@ import { formatLocation } from './memberText';
 const HEIGHT_PER_WINDOW_WIDTH = 1.16;
 // Leaves the top of the next card in view on a short screen.
 const MAX_WINDOW_HEIGHT_SHARE = 0.62;
+// Below this scaled window width, the name needs the whole row and compatibility becomes a tag.
+const MIN_WIDTH_FOR_RING = 330;
 
 export function useDiscoverCardHeight() {
   const { width, height } = useWindowDimensions();
@@ -23,6 +26,8 @@ export const DiscoverCard = memo(function DiscoverCard({ member }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const location = formatLocation(t, member);
+  const hasRing = useScaledWindowWidth() >= MIN_WIDTH_FOR_RING;
+  const percent = member.compatibility;
 
   return (
     <MemberPhotoCard member={member} minHeight={useDiscoverCardHeight()}>
@@ -35,9 +40,10 @@ export const DiscoverCard = memo(function DiscoverCard({ member }) {
             </Text>
           )}
         </View>
-        <CompatibilityRing percent={member.compatibility} size={54} />
+        {hasRing && <CompatibilityRing percent={percent} size={54} />}
       </View>
       <View style={styles.tags}>
+        {!hasRing && <Tag label={t('common.percentCompatible', { percent })} />}
         <Tag label={t(`profile.tradition.${member.tradition}`)} />
         <Tag label={t(`profile.diet.${member.diet}`)} />
         {Boolean(member.community) && <Tag label={member.community} />}

@@ -21,7 +21,7 @@ const HERO_WINDOW_HEIGHT_SHARE = 0.46;
 // The photos from this index on follow the last group of facts.
 const TRAILING_PHOTO_INDEX = 3;
 
-function useHeroHeight() {
+export function useHeroHeight() {
   return Math.round(useWindowDimensions().height * HERO_WINDOW_HEIGHT_SHARE);
 }
 

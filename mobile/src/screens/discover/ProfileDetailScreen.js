@@ -1,50 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../components/IconButton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { useMemberProfile } from '../../hooks/discover/useMemberProfile';
-import { createStyles } from '../../styles/createStyles';
 import { SafetySheet } from '../safety/SafetySheet';
+import { formatNameAndAge } from './memberText';
 import { hasProfileActions, ProfileActions } from './ProfileActions';
-import { ProfileBody, ProfileSkeleton } from './ProfileBody';
+import { ProfileBody, ProfileSkeleton, useHeroHeight } from './ProfileBody';
+import { ProfileHeader } from './ProfileHeader';
 import { UnavailableMember } from './UnavailableMember';
 
-function FloatingHeader({ onBack, onOpenMenu }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  return (
-    <>
-      <View style={[styles.statusBarBackdrop, { height: top }]} />
-      <View style={[styles.header, { top }]}>
-        <IconButton
-          icon="chevron-back"
-          variant="surface"
-          style={styles.button}
-          label={t('common.back')}
-          onPress={onBack}
-        />
-        {onOpenMenu && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            variant="surface"
-            style={styles.button}
-            label={t('common.more')}
-            onPress={onOpenMenu}
-          />
-        )}
-      </View>
-    </>
-  );
-}
+// The header turns opaque this far above the photo's bottom edge, before text reaches the buttons.
+const HEADER_CLEARANCE = 140;
 
-export function ProfileDetailScreen({ navigation, route }) {
+export function ProfileDetailScreen({ route }) {
+  const { t } = useTranslation();
   const { query, isUnavailable } = useMemberProfile(route.params.userId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
+  const opaqueHeaderOffset = useHeroHeight() - HEADER_CLEARANCE;
   if (isUnavailable) return <UnavailableMember />;
 
   const member = query.data;
@@ -53,9 +28,11 @@ export function ProfileDetailScreen({ navigation, route }) {
     <Screen
       hasTopInset={false}
       isPadded={false}
+      onScroll={event => setIsHeaderOpaque(event.nativeEvent.contentOffset.y > opaqueHeaderOffset)}
       header={
-        <FloatingHeader
-          onBack={() => navigation.goBack()}
+        <ProfileHeader
+          title={member && formatNameAndAge(t, member)}
+          isOpaque={isHeaderOpaque}
           onOpenMenu={isPeer ? () => setIsMenuOpen(true) : null}
         />
       }
@@ -76,27 +53,3 @@ export function ProfileDetailScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
-  // Keeps the status bar legible over a photo and over scrolled text.
-  statusBarBackdrop: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    opacity: 0.7,
-    backgroundColor: colors.background,
-  },
-  button: { borderRadius: radii.full, boxShadow: shadows.raised },
-  header: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
-    zIndex: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    marginTop: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-}));

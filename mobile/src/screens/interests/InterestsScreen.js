@@ -37,6 +37,6 @@ export function InterestsScreen() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { gap: spacing.sm },
+  content: { gap: spacing.md },
   segments: { marginHorizontal: spacing.screen },
 }));

@@ -15,6 +15,8 @@ import { DeclineButton } from './DeclineButton';
 import { RelationshipButton } from './RelationshipButton';
 
 export const RECEIVED_PHOTO_HEIGHT = 216;
+// A longer name would break mid-word at the regular size.
+const MAX_REGULAR_NAME_LENGTH = 12;
 
 export function ReceivedCard({ member, style }) {
   const { t } = useTranslation();
@@ -36,7 +38,12 @@ export function ReceivedCard({ member, style }) {
         style={styles.photo}
         captionStyle={styles.caption}
       >
-        <MemberName member={member} variant="subheading" />
+        <MemberName
+          member={member}
+          variant={
+            member.firstName.length > MAX_REGULAR_NAME_LENGTH ? 'captionStrong' : 'subheading'
+          }
+        />
         <Text variant="caption" color="text">
           {joinFacts([summary, member.city])}
         </Text>

@@ -1,15 +1,14 @@
-import { useWindowDimensions } from 'react-native';
-
 import { PagedList } from '../../components/PagedList';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { useInterestList } from '../../hooks/interests/useInterests';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import { createStyles } from '../../styles/createStyles';
 import { useTheme } from '../../styles/ThemeProvider';
 import { InterestsEmptyState } from './InterestsEmptyState';
 import { RECEIVED_PHOTO_HEIGHT, ReceivedCard } from './ReceivedCard';
 
-// Below this width per unit of font scale, two cards cannot hold their buttons.
+// Below this scaled window width, two cards cannot hold their buttons.
 const MIN_TWO_COLUMN_WIDTH = 330;
 
 function ReceivedSkeleton() {
@@ -31,8 +30,7 @@ function ReceivedSkeleton() {
 
 export function ReceivedList() {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  const columnCount = useScaledWindowWidth() >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
   const columnStyles = columnCount === 2 ? [styles.leftCard, styles.rightCard] : [];
 
   return (
