@@ -39,6 +39,7 @@ function findChromium() {
 
 export default defineConfig({
   outputDir: `e2e/output/results-${portOffset}`,
+  globalSetup: './e2e/support/buildWebBundle.js',
   reporter: 'list',
   workers: 1,
   forbidOnly: true,

@@ -5,9 +5,13 @@ const config = getDefaultConfig(__dirname);
 // Cities, places and map tiles ship as assets, which keeps them out of the bytecode.
 config.resolver.assetExts.push('tsv');
 
-// Evaluates each module on first use instead of at start-up.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    // Babel's module transform yields less bytecode than Expo's, and is the one that Jest runs.
+    experimentalImportSupport: false,
+    // Evaluates each module on first use instead of at start-up.
+    inlineRequires: true,
+  },
 });
 
 module.exports = config;
