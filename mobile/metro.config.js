@@ -9,7 +9,11 @@ config.transformer.getTransformOptions = async () => ({
   transform: {
     // Babel's module transform yields less bytecode than Expo's, and is the one that Jest runs.
     experimentalImportSupport: false,
-    // Evaluates each module on first use instead of at start-up.
+    // Without `module`, @hookform/resolvers resolves to CommonJS and bundles a second react-hook-form.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
+
+// React Native's defaults. inlineRequires evaluates a module on first use instead of at start-up.
+// Expo's experimentalImportSupport compiles a getter for every export, which enlarges the bytecode.
     inlineRequires: true,
   },
 });

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { useToast } from '../../components/ToastProvider';
 import { useServices } from '../../contexts/ServicesContext';
@@ -12,7 +12,7 @@ export function useDataExport() {
   async function shareAccountData() {
     const accountData = await api.callOperation('exportAccount');
     await shareService.shareFile({
-      fileName: `toran-data-${format(accountData.exportedAt, 'yyyy-MM-dd')}.json`,
+      fileName: `toran-data-${lightFormat(accountData.exportedAt, 'yyyy-MM-dd')}.json`,
       contents: JSON.stringify(accountData, null, 2),
       mimeType: 'application/json',
     });
