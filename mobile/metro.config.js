@@ -5,15 +5,14 @@ const config = getDefaultConfig(__dirname);
 // Cities, places and map tiles ship as assets, which keeps them out of the bytecode.
 config.resolver.assetExts.push('tsv');
 
+// Without `module`, @hookform/resolvers resolves to CommonJS and bundles a second react-hook-form.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
+
 config.transformer.getTransformOptions = async () => ({
   transform: {
     // Babel's module transform yields less bytecode than Expo's, and is the one that Jest runs.
     experimentalImportSupport: false,
-    // Without `module`, @hookform/resolvers resolves to CommonJS and bundles a second react-hook-form.
-config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
-
-// React Native's defaults. inlineRequires evaluates a module on first use instead of at start-up.
-// Expo's experimentalImportSupport compiles a getter for every export, which enlarges the bytecode.
+    // Evaluates each module on first use instead of at start-up.
     inlineRequires: true,
   },
 });
