@@ -43,19 +43,7 @@ const PHONE_BEHAVIOR_CSS = `
   textarea { field-sizing: content }
   [style*='z-index: -1'] [aria-hidden='true'] { visibility: hidden }
 `;
-// On Linux, Chromium's fallback for Tamil can be Noto Sans Grantha, which lacks most Tamil letters.
-// Helvetica is in react-native-web's system font stack, so these faces precede the fallback.
-const TAMIL_FONT_CSS = Object.entries({ Regular: 400, Bold: 700 })
-  .map(
-    ([styleName, weight]) => `@font-face {
-      font-family: Helvetica;
-      font-weight: ${weight};
-      src: local('NotoSansTamil-${styleName}');
-      unicode-range: U+0B80-0BFF;
-    }`
-  )
-  .join('');
 document.head.insertAdjacentHTML(
   'beforeend',
-  `<style>${PHONE_BEHAVIOR_CSS}${INDIC_FONT_CSS}${TAMIL_FONT_CSS}</style>`
+  `<style>${PHONE_BEHAVIOR_CSS}${INDIC_FONT_CSS}</style>`
 );
