@@ -35,6 +35,18 @@ describe('invite page', () => {
     expect(await response.text()).toContain('<html lang="gu">');
   });
 
+  test('passes a selected language to the app', async () => {
+    const response = await fetchPage('/invite?code=K7QM4XTD&lang=ta');
+
+    expect(await response.text()).toContain('href="toran://invite/K7QM4XTD?lang=ta"');
+  });
+
+  test('passes neither the browser’s language nor an unsupported one to the app', async () => {
+    const response = await fetchPage('/invite?code=K7QM4XTD&lang=xx', { 'Accept-Language': 'gu' });
+
+    expect(await response.text()).toContain('href="toran://invite/K7QM4XTD"');
+  });
+
   test('answers 404 to a malformed code without repeating it', async () => {
     const response = await fetchPage('/invite?code=<b>bold</b>');
 
