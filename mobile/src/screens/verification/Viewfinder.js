@@ -13,6 +13,14 @@ import { CameraLayout } from './CameraLayout';
 import { CaptureFrame } from './CaptureFrame';
 import { Instruction } from './Instruction';
 
+const MAX_CAPTURE_RETRY_COUNT = 10;
+const CAPTURE_RETRY_DELAY_MS = 300;
+
+// `onCameraReady` can fire before the first frame arrives.
+function shouldRetryCapture(failureCount, error) {
+  return error.code === 'ERR_CAMERA_NOT_READY' && failureCount < MAX_CAPTURE_RETRY_COUNT;
+}
+
 function ShutterButton({ disabled, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,6 +45,8 @@ export function Viewfinder({ layout, facing, aspectRatio, instruction, onCapture
   const shot = useMutation({
     mutationFn: () => cameraRef.current.takePictureAsync({ quality: 0.9 }),
     onSuccess: ({ uri, width, height }) => onCapture({ uri, width, height }),
+    retry: shouldRetryCapture,
+    retryDelay: CAPTURE_RETRY_DELAY_MS,
     gcTime: 0,
   });
 
@@ -70,7 +80,7 @@ export function Viewfinder({ layout, facing, aspectRatio, instruction, onCapture
           <CameraView
             ref={cameraRef}
             facing={facing}
-            onCameraReady={() => setCameraState('ready')}
+            onCameraReady={() => setCameraState(state => (state === 'failed' ? state : 'ready'))}
             onMountError={() => setCameraState('failed')}
             style={StyleSheet.absoluteFill}
           />
