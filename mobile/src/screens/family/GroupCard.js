@@ -12,6 +12,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
 import { useTextVariants } from '../../hooks/family/useTextVariants';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 
 function PersonBadge({ person }) {
@@ -37,6 +38,8 @@ export function GroupCard({ group, getPerson }) {
   const { userId } = useSession();
   const variants = useTextVariants();
   const styles = useStyles();
+  // With large text, the member list would push the proposals off the screen.
+  const isMemberListShown = !useIsCompactLayout();
   const params = { groupId: group.id };
   const memberCount = getMemberCount(group);
 
@@ -69,11 +72,13 @@ export function GroupCard({ group, getPerson }) {
             />
           )}
         </View>
-        <View style={styles.people}>
-          {group.viewerIds.map(viewerId => (
-            <PersonBadge key={viewerId} person={getPerson(viewerId)} />
-          ))}
-        </View>
+        {isMemberListShown && (
+          <View style={styles.people}>
+            {group.viewerIds.map(viewerId => (
+              <PersonBadge key={viewerId} person={getPerson(viewerId)} />
+            ))}
+          </View>
+        )}
       </View>
     </Card>
   );

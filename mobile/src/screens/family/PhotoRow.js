@@ -1,18 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ArchFrame } from '../../components/ArchFrame';
 import { ArchPhoto } from '../../components/ArchPhoto';
 import { Icon } from '../../components/Icon';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
-
-// Below this window width, divided by the font scale, the text goes under the photo.
-const MIN_WIDTH_FOR_ROW = 330;
 
 /** A candidate's arch photo beside `children`; an empty arch when `card` is missing. */
 export function PhotoRow({ card, photoWidth, children }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_WIDTH_FOR_ROW;
+  const isRow = !useIsCompactLayout();
   const size = { width: photoWidth, height: Math.round(photoWidth * 1.3) };
 
   return (

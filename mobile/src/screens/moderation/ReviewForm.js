@@ -13,12 +13,12 @@ import { Tag } from '../../components/Tag';
 import { useToast } from '../../components/ToastProvider';
 import { useModerationAction } from '../../hooks/moderation/useModerationAction';
 import { useReviewImages } from '../../hooks/moderation/useReviewSession';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AccountHistory } from './AccountHistory';
 import { getAccountNameAndAge } from './accountName';
 import { ReasonSheet } from './ReasonSheet';
 import { ReviewChecklist } from './ReviewChecklist';
 import { ReviewImages } from './ReviewImages';
-import { useHasRoomForTag } from './TaggedRow';
 
 export function ReviewForm({ review, onFinish }) {
   const { requestId, member, attemptNumber, reports } = review;
@@ -26,7 +26,7 @@ export function ReviewForm({ review, onFinish }) {
   const { showToast } = useToast();
   const [checkedItems, setCheckedItems] = useState([]);
   const [openSheet, setOpenSheet] = useState(null);
-  const hasRoomForTag = useHasRoomForTag();
+  const hasRoomForTag = !useIsCompactLayout();
   const imagesQuery = useReviewImages(requestId);
 
   function finishReview(messageKey) {

@@ -83,7 +83,9 @@ export function MyCheckInsScreen({ navigation }) {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           query.data?.length > 0 ? (
-            <Text variant="secondary">{t('places.myCheckIns.caption')}</Text>
+            <Text variant="secondary" style={styles.caption}>
+              {t('places.myCheckIns.caption')}
+            </Text>
           ) : null
         }
         ListEmptyComponent={<QueryBoundary query={query}>{() => emptyState}</QueryBoundary>}
@@ -96,6 +98,7 @@ export function MyCheckInsScreen({ navigation }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  caption: { marginBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   place: { flex: 1 },
 }));

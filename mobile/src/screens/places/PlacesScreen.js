@@ -8,6 +8,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useCheckedInPlaceIds } from '../../hooks/places/useCheckIns';
 import { useDeviceLocation } from '../../hooks/places/useDeviceLocation';
 import { usePlaceExplorer } from '../../hooks/places/usePlaceExplorer';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 import { CitySheet } from '../profile/CitySheet';
 import { SacredConnectBanner } from '../sacredConnect/SacredConnectBanner';
@@ -28,6 +29,7 @@ export function PlacesScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const windowSize = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const location = useDeviceLocation();
   const explorer = usePlaceExplorer(location.position);
   const checkedInPlaceIds = useCheckedInPlaceIds();
@@ -69,7 +71,7 @@ export function PlacesScreen() {
       <View style={styles.map} onLayout={event => setSize(event.nativeEvent.layout)}>
         <PlacesMap
           size={size}
-          focusY={(searchHeight + size.height - halfSheetHeight) / 2}
+          visibleRange={{ top: searchHeight, bottom: size.height - halfSheetHeight }}
           camera={camera}
           maxZoom={maxZoom}
           entries={explorer.entries}
@@ -82,7 +84,10 @@ export function PlacesScreen() {
           onLayout={event => setSearchHeight(event.nativeEvent.layout.height)}
         >
           <SearchField
-            placeholder={t('places.searchPlaceholder')}
+            label={t('places.searchPlaceholder')}
+            placeholder={t(
+              isCompact ? 'places.searchPlaceholderShort' : 'places.searchPlaceholder'
+            )}
             value={explorer.searchText}
             onChangeText={explorer.setSearchText}
             onFocus={() => sheetRef.current.snapToIndex(SNAP_INDEX.expanded)}

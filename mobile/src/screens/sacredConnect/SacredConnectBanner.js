@@ -7,6 +7,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
 import { useSacredCards } from '../../hooks/sacredConnect/useSacredCards';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
 import { createStyles } from '../../styles/createStyles';
 import { ThemeScope } from '../../styles/ThemeProvider';
@@ -27,6 +28,7 @@ export function SacredConnectBanner({ style }) {
   const navigation = useNavigation();
   const { profile } = useSession();
   const requireVerification = useVerificationGate();
+  const isCompact = useIsCompactLayout();
   const { data: cards } = useSacredCards();
 
   if (profile.intent === 'community') return null;
@@ -36,9 +38,9 @@ export function SacredConnectBanner({ style }) {
         style={[styles.banner, style]}
         onPress={() => requireVerification() && navigation.navigate('SacredConnect')}
       >
-        <Icon name="sparkles" size={28} color="accent" />
+        {!isCompact && <Icon name="sparkles" size={28} color="accent" />}
         <View style={styles.texts}>
-          <Text variant="subheading">{t('sacredConnect.title')}</Text>
+          <Text variant="headerTitle">{t('sacredConnect.title')}</Text>
           <Text variant="caption" color="text">
             {getCaption(t, cards)}
           </Text>

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StepProgress } from '../../components/StepProgress';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 
 const STEP_COUNT = 2;
@@ -15,8 +16,13 @@ export function CameraLayout({ title, step, onBack, controls, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
+  // With large text, a pinned footnote would hide the instruction.
+  const isCompact = useIsCompactLayout();
+
   const counter = (
-    <Text variant="caption">{t('verification.camera.step', { step, stepCount: STEP_COUNT })}</Text>
+    <Text variant="banner" color="textSecondary">
+      {t('verification.camera.step', { step, stepCount: STEP_COUNT })}
+    </Text>
   );
   const header = (
     <View>
@@ -24,21 +30,25 @@ export function CameraLayout({ title, step, onBack, controls, children }) {
       <StepProgress step={step} stepCount={STEP_COUNT} style={styles.progress} />
     </View>
   );
+  const footnote = (
+    <Footnote
+      icon="lock-closed"
+      align="center"
+      text={t('verification.camera.privacy')}
+      style={styles.footnote}
+    />
+  );
   const footer = (
     <>
       {controls}
-      <Footnote
-        icon="lock-closed"
-        align="center"
-        text={t('verification.camera.privacy')}
-        style={styles.footnote}
-      />
+      {!isCompact && footnote}
     </>
   );
 
   return (
     <Screen background="dark" header={header} footer={footer} contentStyle={styles.content}>
       {children}
+      {isCompact && footnote}
     </Screen>
   );
 }

@@ -3,17 +3,19 @@ import { View } from 'react-native';
 import { ArchFrame } from '../../components/ArchFrame';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 import { useTheme } from '../../styles/ThemeProvider';
 
 export function StatusHero({ icon, tone = 'secondary', title, message }) {
   const { tones } = useTheme();
   const styles = useStyles();
+  const archScale = useIsCompactLayout() ? 0.6 : 1;
 
   return (
     <View style={styles.hero}>
-      <ArchFrame width={128} height={156} tone={tone} style={styles.arch}>
-        <Icon name={icon} size={58} color={tones[tone].foreground} />
+      <ArchFrame width={128 * archScale} height={156 * archScale} tone={tone} style={styles.arch}>
+        <Icon name={icon} size={58 * archScale} color={tones[tone].foreground} />
       </ArchFrame>
       <Text variant="title" role="heading" align="center" aria-live="polite">
         {title}

@@ -15,6 +15,18 @@ const POSITION_DOT_SIZE = 20;
 const MIN_HALO_SIZE = 96;
 const MAX_HALO_SIZE = 320;
 const LABEL_BOX = { width: 200, height: 20 };
+// The heights of the search field above the visible map, and of the legend at its bottom.
+const SEARCH_HEIGHT = 64;
+const LEGEND_HEIGHT = 24;
+
+/** Returns the boxes of `viewport` that the search field and the legend cover. */
+function getOverlayBoxes({ width, height }, visibleHeight) {
+  const x = width / 2;
+  return [
+    { x, y: (height - visibleHeight - SEARCH_HEIGHT) / 2, width, height: SEARCH_HEIGHT },
+    { x, y: (height + visibleHeight - LEGEND_HEIGHT) / 2, width, height: LEGEND_HEIGHT },
+  ];
+}
 
 function getBoxStyle({ x, y }, width, height = width) {
   return { position: 'absolute', left: x - width / 2, top: y - height / 2, width, height };
@@ -47,7 +59,14 @@ function PlacePin({ pin, isCheckedIn, onPress }) {
   );
 }
 
-export function MapMarkers({ viewport, pins, position, checkedInPlaceIds, onPinPress }) {
+export function MapMarkers({
+  viewport,
+  visibleHeight,
+  pins,
+  position,
+  checkedInPlaceIds,
+  onPinPress,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const cities = useCityDirectory().data?.cities;
@@ -62,10 +81,11 @@ export function MapMarkers({ viewport, pins, position, checkedInPlaceIds, onPinP
       width: PIN_SIZE,
       height: PIN_SIZE,
     }));
+    obstacles.push(...getOverlayBoxes(viewport, visibleHeight));
     if (positionPoint)
       obstacles.push({ ...positionPoint, width: POSITION_DOT_SIZE, height: POSITION_DOT_SIZE });
     return layOutCityLabels(viewport, cities ?? [], obstacles);
-  }, [viewport, cities, pins, positionPoint]);
+  }, [viewport, visibleHeight, cities, pins, positionPoint]);
   const accuracySize = (2 * (position?.accuracyMeters ?? 0)) / getMetersPerPixel(viewport.camera);
   const haloSize = Math.max(MIN_HALO_SIZE, Math.min(MAX_HALO_SIZE, accuracySize));
 

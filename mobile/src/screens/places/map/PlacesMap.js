@@ -16,10 +16,13 @@ import { MapTiles } from './MapTiles';
 // Drawn beyond each side, so that a pan reveals map before the next redraw.
 const HORIZONTAL_OVERSCAN = 140;
 
-/** Fills a parent of `size`. The camera is at the horizontal centre, `focusY` from the top. */
+/**
+ * Fills a parent of `size`. The camera is at the centre of `visibleRange`, the `{ top, bottom }`
+ * between the search field and the list.
+ */
 export function PlacesMap({
   size,
-  focusY,
+  visibleRange,
   camera,
   maxZoom,
   entries,
@@ -30,6 +33,7 @@ export function PlacesMap({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [clusterPlaces, setClusterPlaces] = useState([]);
+  const focusY = (visibleRange.top + visibleRange.bottom) / 2;
   const width = size.width + 2 * HORIZONTAL_OVERSCAN;
   const height = 2 * Math.max(focusY, size.height - focusY);
   const viewport = useMemo(
@@ -65,6 +69,7 @@ export function PlacesMap({
         <MapTiles viewport={viewport} />
         <MapMarkers
           viewport={viewport}
+          visibleHeight={visibleRange.bottom - visibleRange.top}
           pins={pins}
           position={position}
           checkedInPlaceIds={checkedInPlaceIds}
