@@ -14,6 +14,7 @@ const UNUSED_PERMISSIONS = [
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
 // expo-notifications inherits these from ShortcutBadger. Only setBadgeCountAsync needs them.
@@ -62,6 +63,7 @@ module.exports = {
   locales: Object.fromEntries(LANGUAGE_CODES.map(code => [code, getLocaleStrings(code)])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       // Keeps a call's audio running while the screen is locked.
@@ -70,6 +72,7 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     // The session and cached chats must not reach a cloud backup.
     allowBackup: false,
     adaptiveIcon: {
