@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const RULES_TESTS = '**/*.rules.test.js';
+const OUTBOX_FAULT_TEST = 'dev/chat/outboxFaults.test.js';
 const LOAD_TEST = 'functions/src/core/load.test.js';
 const EMULATOR_TIMEOUTS = { testTimeout: 60_000, hookTimeout: 60_000 };
 
@@ -11,13 +12,14 @@ export default defineConfig({
         test: {
           name: 'domain',
           include: ['{domain,scripts,dev}/**/*.test.js'],
+          exclude: [OUTBOX_FAULT_TEST, '**/node_modules/**'],
           testTimeout: 30_000,
         },
       },
       {
         test: {
           name: 'server',
-          include: ['{functions,bench}/**/*.test.js'],
+          include: ['{functions,bench}/**/*.test.js', OUTBOX_FAULT_TEST],
           exclude: [RULES_TESTS, LOAD_TEST, '**/node_modules/**'],
           ...EMULATOR_TIMEOUTS,
         },
