@@ -1,12 +1,9 @@
 // The allowlists of what a moderator can learn about an account. None holds a location.
-import { projectPhoto } from '../core/photoUrls.js';
+import { projectPhotosWithStatus } from '../core/photoUrls.js';
 import { getProfileAge } from '../core/projections.js';
 
 export function projectStaffPhotos(context, profile) {
-  return (profile?.photos ?? []).map(photo => ({
-    ...projectPhoto(context, photo),
-    status: photo.status,
-  }));
+  return projectPhotosWithStatus(context, profile?.photos ?? []);
 }
 
 /** For a row in a queue. */

@@ -1,7 +1,7 @@
 import { deleteProfile } from '../core/profileStore.js';
 import { deletePhotoObjects, queuePhotoDeletion } from '../media/photoObjects.js';
 import { getStagedPhotosRef, parseStagedPhotos } from './photoList.js';
-import { projectOwnPhotos } from './photoOperations.js';
+import { projectPhotosWithStatus } from '../core/photoUrls.js';
 
 /** `reader` is the database or a transaction. */
 async function readAccountData(reader, context, userId) {
@@ -19,7 +19,7 @@ export async function exportAccountData(context, { userId }) {
   const { profile, photos, consentSnapshot } = await readAccountData(context.db, context, userId);
   return {
     profile: profile && { ...profile, photos: photos.map(photo => photo.id) },
-    photos: projectOwnPhotos(context, photos),
+    photos: projectPhotosWithStatus(context, photos),
     consent: consentSnapshot.data() ?? null,
   };
 }

@@ -15,6 +15,7 @@ import { deleteUpload, readUploadedImage } from '../media/uploads.js';
 import { readPhotoList, writePhotoList } from './photoList.js';
 import { finishPhotoChange } from './photoOperations.js';
 import { assertNotUnderReview } from './profileGuards.js';
+import { readExclusions } from '../core/exclusions.js';
 
 /** Returns the caller's photo list, or null if `photoId` is in it already. Throws if it cannot grow. */
 async function readListForAddition(transaction, context, photoId) {
@@ -29,6 +30,13 @@ async function readListForAddition(transaction, context, photoId) {
   return { profile, photos };
 }
 
+/** Matches keep seeing a profile that lost its badge, so its new photos need a review as well. */
+async function isReviewNeeded(transaction, context, profile) {
+  if (profile?.verification === 'verified') return true;
+  const { matchedIds } = await readExclusions(transaction, context, context.userId);
+  return matchedIds.length > 0;
+}
+
 async function attachUpload(context, { uploadId, photoId }) {
   const { db, userId } = context;
   const image = await readUploadedImage(context, { uploadId, userId, purpose: 'photo' });
@@ -37,7 +45,9 @@ async function attachUpload(context, { uploadId, photoId }) {
   await db.runTransaction(async transaction => {
     const list = await readListForAddition(transaction, context, photoId);
     if (list) {
-      const status = list.profile?.verification === 'verified' ? 'pending' : 'approved';
+      const status = (await isReviewNeeded(transaction, context, list.profile))
+        ? 'pending'
+        : 'approved';
       const photo = { id: photoId, path, status };
       writePhotoList(transaction, context, { ...list, photos: [...list.photos, photo] });
       cancelPhotoDeletion(transaction, context, photo);

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { OperationError } from '../core/OperationError.js';
-import { projectPhoto } from '../core/photoUrls.js';
+import { projectPhotosWithStatus } from '../core/photoUrls.js';
 import { deletePhotoObjects, queuePhotoDeletion } from '../media/photoObjects.js';
 import {
   getStagedPhotosRef,
@@ -13,10 +13,6 @@ import {
   writePhotoList,
 } from './photoList.js';
 import { assertNotUnderReview } from './profileGuards.js';
-
-export function projectOwnPhotos(context, photos) {
-  return photos.map(photo => ({ ...projectPhoto(context, photo), status: photo.status }));
-}
 
 /** Notifies the other features of a change to the caller's photos, and returns the current list. */
 export async function finishPhotoChange(context) {
@@ -27,7 +23,7 @@ export async function finishPhotoChange(context) {
   if (profile) {
     await context.lifecycle.handleProfileChange(context, { userId: context.userId });
   }
-  return { photos: projectOwnPhotos(context, photos) };
+  return { photos: projectPhotosWithStatus(context, photos) };
 }
 
 export const getOwnPhotos = {
@@ -38,9 +34,14 @@ export const getOwnPhotos = {
     const photos =
       context.profile?.photos ??
       parseStagedPhotos(await getStagedPhotosRef(context, context.userId).get());
-    return { photos: projectOwnPhotos(context, photos) };
+    return { photos: projectPhotosWithStatus(context, photos) };
   },
 };
+
+// The next identity review judges the pending photos of an unverified profile, so one suffices.
+function hasRequiredPhoto({ verification }, photos) {
+  return photos.some(({ status }) => status === 'approved' || verification !== 'verified');
+}
 
 export const deleteOwnPhoto = {
   accessLevel: ACCESS_LEVEL.PERSONAL,
@@ -55,8 +56,7 @@ export const deleteOwnPhoto = {
       }
       assertNotUnderReview(profile);
       const remainingPhotos = photos.filter(({ id }) => id !== photoId);
-      const hasApprovedPhoto = remainingPhotos.some(({ status }) => status === 'approved');
-      if (profile && photo.status === 'approved' && !hasApprovedPhoto) {
+      if (profile && photo.status === 'approved' && !hasRequiredPhoto(profile, remainingPhotos)) {
         throw new OperationError('LAST_PHOTO', `photoId=${photoId} is the only approved photo`);
       }
       writePhotoList(transaction, context, { profile, photos: remainingPhotos });
