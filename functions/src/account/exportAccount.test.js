@@ -57,6 +57,33 @@ describe('the export of a member who used every feature', () => {
   });
 });
 
+test('holds a suspension without its moderator, and no view of a report', async () => {
+  const [member, reporter] = await Promise.all([backend.createMember(), backend.createMember()]);
+  const moderator = await backend.createModerator();
+  const report = { requestId: 'first', source: 'profile', reason: 'harassment', note: '' };
+  await backend.callOperation(reporter, 'submitReport', {
+    ...report,
+    userId: member.userId,
+    shouldBlock: false,
+  });
+  const [{ id: reportId }] = await backend.listDocuments('reports', {
+    reporterId: reporter.userId,
+  });
+  await backend.callOperation(moderator, 'getReport', { reportId });
+  await backend.callOperation(moderator, 'resolveReport', {
+    reportId,
+    resolution: 'suspend',
+    reason: 'harassment',
+    note: '',
+  });
+
+  const { moderationDecisions } = await backend.callOperation(member, 'exportAccount');
+
+  expect(moderationDecisions).toEqual([
+    { action: 'accountSuspended', createdAt: expect.any(Number) },
+  ]);
+});
+
 test.each([
   ['family', () => backend.createRelative()],
   ['moderator', () => backend.createModerator()],

@@ -24,23 +24,36 @@ function exportGroup(group, userId) {
     : { name, isOwner: false, ...members[userId] };
 }
 
-function exportProposal(proposal) {
+function exportProposal(proposal, candidateUserId = null) {
   const { groupName, note, status, approveCount, declineCount, createdAt, closedAt } = proposal;
-  return { groupName, note, status, approveCount, declineCount, createdAt, closedAt };
+  return {
+    candidateUserId,
+    groupName,
+    note,
+    status,
+    approveCount,
+    declineCount,
+    createdAt,
+    closedAt,
+  };
 }
 
 /** Selects by `viewerIds`, which never holds the candidate, so no proposal about the user is read. */
 export async function exportAccountData(context, { userId }) {
-  const [groups, proposalSnapshots] = await Promise.all([
+  const [groups, proposalSnapshots, links] = await Promise.all([
     queryGroupsOfUser(context, userId).get(),
     queryProposalsOfViewer(context, userId).get(),
+    context.db.collection('proposalCandidates').where('ownerUserId', '==', userId).get(),
   ]);
+  const candidateIdByProposalId = new Map(
+    links.docs.map(link => [link.id, link.get('candidateUserId')])
+  );
   const proposals = proposalSnapshots.docs.map(snapshot => snapshot.data());
   return {
     familyGroups: groups.docs.map(snapshot => exportGroup(snapshot.data(), userId)),
     familyProposals: proposals
       .filter(({ ownerUserId }) => ownerUserId === userId)
-      .map(exportProposal),
+      .map(proposal => exportProposal(proposal, candidateIdByProposalId.get(proposal.id))),
     familyVotes: proposals
       .filter(({ votes }) => votes[userId])
       .map(({ groupName, votes }) => ({ groupName, ...votes[userId] })),

@@ -131,6 +131,7 @@ describe('export', () => {
       ],
       familyProposals: [
         {
+          candidateUserId: scenario.candidate.userId,
           groupName: 'Shah family',
           note: 'We met at work',
           status: 'approved',

@@ -1,5 +1,17 @@
 import { deleteQueryResults } from '../core/batches.js';
 
+// The decisions that a member learns of anyway. The other actions could reveal a report.
+const EXPORTED_ACTIONS = [
+  'verificationApproved',
+  'verificationRejected',
+  'verificationRevoked',
+  'attemptGranted',
+  'photoApproved',
+  'photoRemoved',
+  'accountSuspended',
+  'accountReinstated',
+];
+
 function getAuditDetailsQuery({ db }, userId) {
   return db.collection('auditDetails').where('targetUserId', '==', userId);
 }
@@ -12,8 +24,19 @@ function projectOwnReport({ source, targetUserId, reason, note, createdAt }) {
 export const moderationLifecycle = {
   // Reports about the user, and moderators' notes on them, could identify a reporter.
   async exportAccountData({ db }, { userId }) {
-    const { docs } = await db.collection('reports').where('reporterId', '==', userId).get();
-    return { reportsFiled: docs.map(snapshot => projectOwnReport(snapshot.data())) };
+    const [reports, auditEntries] = await Promise.all([
+      db.collection('reports').where('reporterId', '==', userId).get(),
+      db
+        .collection('auditLog')
+        .where('targetUserId', '==', userId)
+        .where('action', 'in', EXPORTED_ACTIONS)
+        .select('action', 'createdAt')
+        .get(),
+    ]);
+    return {
+      reportsFiled: reports.docs.map(snapshot => projectOwnReport(snapshot.data())),
+      moderationDecisions: auditEntries.docs.map(snapshot => snapshot.data()),
+    };
   },
 
   // Audit entries are kept, and reports expire through their TTL policy.
