@@ -16,6 +16,7 @@ import {
   readOpenProposals,
   updateOpenProposal,
 } from './proposalStore.js';
+import { isSeparated, loadExclusions } from '../core/exclusions.js';
 
 const groupIdInputSchema = z.strictObject({ groupId: documentIdSchema });
 const namedGroupInputSchema = groupFormSchema.extend({ groupId: documentIdSchema });
@@ -108,8 +109,10 @@ export const leaveFamilyGroup = {
   },
 };
 
-async function projectPerson(context, userId, profile) {
-  if (profile?.status === 'active') return projectVisitor(context, profile);
+async function projectPerson(context, userId, { profile, exclusions }) {
+  if (profile?.status === 'active' && !isSeparated(exclusions, userId)) {
+    return projectVisitor(context, profile);
+  }
 
   const user = (await context.db.doc(`users/${userId}`).get()).data();
   const firstName = user?.status === 'deleted' ? null : (profile ?? user)?.firstName;
@@ -124,9 +127,14 @@ export const getFamilyPeople = {
   async handleRequest({ groupId }, context) {
     const snapshot = await getGroupRef(context, groupId).get();
     const { viewerIds } = parseVisibleGroup(snapshot, context.userId);
-    const profiles = await loadProfiles(context, viewerIds);
+    const [profiles, exclusions] = await Promise.all([
+      loadProfiles(context, viewerIds),
+      loadExclusions(context, context.userId),
+    ]);
     const people = await Promise.all(
-      viewerIds.map((userId, index) => projectPerson(context, userId, profiles[index]))
+      viewerIds.map((userId, index) =>
+        projectPerson(context, userId, { profile: profiles[index], exclusions })
+      )
     );
     return { people };
   },

@@ -207,3 +207,16 @@ describe('blocks', () => {
     expect(await getProposalCard(backend, seeker, proposalId)).toBeNull();
   });
 });
+
+test('a relative gets the name but not the photo of a relative who blocked them', async () => {
+  const family = await createFamily(backend);
+  const blocker = await backend.createMember({ firstName: 'Nirav' });
+  const blocked = await backend.createMember();
+  await joinFamily(backend, blocker, family);
+  await joinFamily(backend, blocked, family);
+
+  await blockMember(blocker, blocked);
+
+  const { people } = await callOperation(blocked, 'getFamilyPeople', { groupId: family.groupId });
+  expect(people).toContainEqual({ userId: blocker.userId, firstName: 'Nirav', photo: null });
+});
