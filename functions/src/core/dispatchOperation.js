@@ -25,8 +25,7 @@ function parseInput(name, inputSchema, input) {
 
 /**
  * Applies access level, input validation and rate limits, then runs the operation.
- * An entry of `operation.rateLimits` is `{ name, limit, windowMs, errorCode?, getKey? }`;
- * `getKey(input, context)` defaults to the caller's user id.
+ * An entry of `operation.rateLimits` is `{ name, limit, windowMs, errorCode? }`, counted per caller.
  */
 export async function dispatchOperation(baseContext, operations, { name, input, caller }) {
   if (typeof name !== 'string' || !Object.hasOwn(operations, name)) {
@@ -37,11 +36,6 @@ export async function dispatchOperation(baseContext, operations, { name, input, 
   const account = await authorizeCaller(baseContext, accessLevel, caller);
   const context = { ...baseContext, ...account, ipAddress: caller.ipAddress };
   const parsedInput = parseInput(name, inputSchema, input);
-  if (rateLimits) {
-    await consumeRateLimits(
-      context,
-      rateLimits.map(rateLimit => ({ ...rateLimit, key: rateLimit.getKey?.(parsedInput, context) }))
-    );
-  }
+  if (rateLimits) await consumeRateLimits(context, rateLimits);
   return (await handleRequest(parsedInput, context)) ?? {};
 }

@@ -25,21 +25,28 @@ export async function checkRateLimit(
   }
   return function recordUse() {
     transaction.set(ref, {
-      userId: context.userId ?? null,
+      // A counter with its own key is shared, so it names no account and is not deleted with one.
+      userId: key === undefined ? context.userId : null,
       useTimes: [...useTimes, currentTime],
       deleteAt: new Date(currentTime + windowMs),
     });
   };
 }
 
+/** Like `checkRateLimit`, for every entry of `rateLimits`. */
+export async function checkRateLimits(transaction, context, rateLimits) {
+  const recorders = [];
+  for (const rateLimit of rateLimits) {
+    recorders.push(await checkRateLimit(transaction, context, rateLimit));
+  }
+  return () => recorders.forEach(recordUse => recordUse());
+}
+
 /** Counts one use against every entry of `rateLimits`, or against none if one is full. */
 export async function consumeRateLimits(context, rateLimits) {
   await context.db.runTransaction(async transaction => {
-    const recorders = [];
-    for (const rateLimit of rateLimits) {
-      recorders.push(await checkRateLimit(transaction, context, rateLimit));
-    }
-    recorders.forEach(recordUse => recordUse());
+    const recordUse = await checkRateLimits(transaction, context, rateLimits);
+    recordUse();
   });
 }
 

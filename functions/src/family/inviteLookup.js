@@ -2,7 +2,7 @@ import { HOUR_MS } from '@toran/domain/time';
 
 import { OperationError } from '../core/OperationError.js';
 import { readProfile } from '../core/profileStore.js';
-import { checkRateLimit } from '../core/rateLimits.js';
+import { checkRateLimits } from '../core/rateLimits.js';
 import { getGroupRef } from './groupStore.js';
 import { getInviteRef } from './inviteStore.js';
 
@@ -22,14 +22,9 @@ function getGuessLimits({ userId, ipAddress }) {
  */
 export async function assertInviteExists(context, code) {
   const isIssued = await context.db.runTransaction(async transaction => {
-    const recorders = [];
-    for (const rateLimit of getGuessLimits(context)) {
-      recorders.push(await checkRateLimit(transaction, context, rateLimit));
-    }
+    const recordGuess = await checkRateLimits(transaction, context, getGuessLimits(context));
     const { exists } = await transaction.get(getInviteRef(context, code));
-    if (!exists) {
-      recorders.forEach(recordUse => recordUse());
-    }
+    if (!exists) recordGuess();
     return exists;
   });
   if (!isIssued) {

@@ -220,6 +220,18 @@ describe('guessing', () => {
     expect(await getErrorCode(joinFamily(backend, relative, family))).toBeNull();
   });
 
+  test('deleting the guessing account does not reset the limit of its IP address', async () => {
+    const caller = { ipAddress: '192.0.2.2' };
+    const guess = () => callOperation(caller, 'previewFamilyInvite', { code: UNKNOWN_CODE });
+    const relative = { ...(await backend.createRelative()), ...caller };
+    await guessCodes(29, guess);
+    await guessCodes(1, () => joinFamily(backend, relative, { code: UNKNOWN_CODE }));
+
+    await backend.lifecycle.deleteAccountData(backend.context, relative);
+
+    expect(await getErrorCode(guess())).toBe('INVITE_THROTTLED');
+  });
+
   test('after 30 unknown codes an IP address is refused', async () => {
     const guess = () =>
       callOperation({ ipAddress: '192.0.2.1' }, 'previewFamilyInvite', { code: UNKNOWN_CODE });
