@@ -5,6 +5,7 @@ import { refuseUserAddresses } from '../auth/refusedAddresses.js';
 import { getSignInCodeRef } from '../auth/signInCodes.js';
 import { logger } from '../core/logger.js';
 import { readProfile, writeProfile } from '../core/profileStore.js';
+import { processEach } from '../core/processEach.js';
 
 // Longer than an upload URL's lifetime and than any request that began before the deletion.
 const NEXT_PASS_DELAY_MS = 15 * MINUTE_MS;
@@ -39,16 +40,31 @@ export async function startAccountDeletion(context, userId) {
   });
 }
 
-/** Runs one pass of the removal. Each step is idempotent, so a later pass resumes a failed one. */
-export async function removeAccountData(context, userId) {
+async function deleteAuthUser({ auth }, { userId }) {
   try {
-    await context.auth.deleteUser(userId);
+    await auth.deleteUser(userId);
   } catch (error) {
     if (error.code !== 'auth/user-not-found') throw error;
   }
-  // Ends calls and closes chats first, because deleting a large account's data takes longer.
-  await context.lifecycle.handleProfileChange(context, { userId });
-  await context.lifecycle.deleteAccountData(context, { userId });
+}
+
+/** Removes what a request in flight, such as `linkAddress`, wrote to the deleted record. */
+function stripUserRecord({ db }, { userId }) {
+  return db.runTransaction(async transaction => {
+    const snapshot = await transaction.get(db.doc(`users/${userId}`));
+    transaction.set(
+      snapshot.ref,
+      createDeletedUserRecord(snapshot.data(), snapshot.get('deletedAt'))
+    );
+  });
+}
+
+/** Runs one pass of the removal. Each step is idempotent, so a later pass resumes a failed one. */
+export async function removeAccountData(context, userId) {
+  const { handleProfileChange, deleteAccountData } = context.lifecycle;
+  // handleProfileChange ends calls and closes chats, so it precedes the slower removal of the data.
+  const steps = [deleteAuthUser, handleProfileChange, deleteAccountData, stripUserRecord];
+  await processEach(steps, runStep => runStep(context, { userId }));
 }
 
 /**

@@ -1,8 +1,8 @@
 import { createPairId } from '@toran/domain/pairId';
 
 import { deleteQueryResults } from '../core/batches.js';
-import { isProfileCallable } from './callPermission.js';
 import { createLiveCallsQuery, deleteSignals, finishCalls, parseCall } from './callStore.js';
+import { isProfileVerified } from '@toran/domain/eligibility';
 
 function createUserCallsQuery({ db }, userId) {
   return db.collection('calls').where('participantIds', 'array-contains', userId);
@@ -25,7 +25,7 @@ export const callLifecycle = {
 
   async handleProfileChange(context, { userId }) {
     const profile = (await context.db.doc(`profiles/${userId}`).get()).data();
-    if (!isProfileCallable(profile)) {
+    if (!isProfileVerified(profile)) {
       await finishCalls(context, createLiveCallsQuery(context, [userId]));
     }
   },

@@ -1,9 +1,5 @@
 import { OperationError } from '../core/OperationError.js';
-
-/** Returns whether the owner of `profile` (undefined if deleted) may take part in a call. */
-export function isProfileCallable(profile) {
-  return profile?.status === 'active' && profile.verification === 'verified';
-}
+import { isProfileVerified } from '@toran/domain/eligibility';
 
 /**
  * Returns the conversation's participant ids if the caller may be in a call there. Every refusal
@@ -14,7 +10,7 @@ export async function readCallableParticipantIds(transaction, { db, userId }, co
   if (conversation?.status === 'active' && conversation.participantIds.includes(userId)) {
     const profileRefs = conversation.participantIds.map(id => db.doc(`profiles/${id}`));
     const profileSnapshots = await transaction.getAll(...profileRefs);
-    if (profileSnapshots.every(snapshot => isProfileCallable(snapshot.data()))) {
+    if (profileSnapshots.every(snapshot => isProfileVerified(snapshot.data()))) {
       return conversation.participantIds;
     }
   }

@@ -1,4 +1,5 @@
 import { FEATURES } from './features.js';
+import { processEach } from './processEach.js';
 
 const systemClock = { getTime: () => Date.now() };
 
@@ -6,11 +7,8 @@ const systemClock = { getTime: () => Date.now() };
 function combineHandlers(handlerName) {
   const handlers = FEATURES.map(feature => feature.lifecycle?.[handlerName]).filter(Boolean);
   return async (context, parameters) => {
-    const result = {};
-    for (const handler of handlers) {
-      Object.assign(result, await handler(context, parameters));
-    }
-    return result;
+    const results = await processEach(handlers, handler => handler(context, parameters));
+    return Object.assign({}, ...results);
   };
 }
 

@@ -27,15 +27,11 @@ export function updateExclusions(transaction, context, userId, { additions = {},
   transaction.set(getExclusionsRef(context, userId), changes, { merge: true });
 }
 
-export function isBlockedEitherWay(exclusions, otherUserId) {
-  return (
-    exclusions.blockedIds.includes(otherUserId) || exclusions.blockedByIds.includes(otherUserId)
-  );
+/** A block and an unmatch hide the pair alike, so that the blocked user cannot tell them apart. */
+export function listSeparatedIds({ blockedIds, blockedByIds, unmatchedIds }) {
+  return [...blockedIds, ...blockedByIds, ...unmatchedIds];
 }
 
-/** A block and an unmatch hide the pair alike, so that the blocked user cannot tell them apart. */
 export function isSeparated(exclusions, otherUserId) {
-  return (
-    isBlockedEitherWay(exclusions, otherUserId) || exclusions.unmatchedIds.includes(otherUserId)
-  );
+  return listSeparatedIds(exclusions).includes(otherUserId);
 }

@@ -4,13 +4,14 @@ import { z } from 'zod';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { projectCard } from '../core/projections.js';
-import { cursorSchema, searchMembers } from './searchMembers.js';
+import { searchMembers } from './searchMembers.js';
+import { encryptedCursorSchema } from '../core/cursor.js';
 
 export const discoverProfiles = {
   accessLevel: ACCESS_LEVEL.MEMBER,
   inputSchema: z.strictObject({
     filters: discoverFiltersSchema.default(DEFAULT_DISCOVER_FILTERS),
-    cursor: cursorSchema,
+    cursor: encryptedCursorSchema,
   }),
 
   async handleRequest({ filters, cursor }, context) {

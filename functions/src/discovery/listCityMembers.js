@@ -6,11 +6,12 @@ import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { projectCard } from '../core/projections.js';
 import { loadInterestPairs } from '../interests/interestStore.js';
 import { describeRelationship } from '../interests/relationship.js';
-import { cursorSchema, searchMembers } from './searchMembers.js';
+import { searchMembers } from './searchMembers.js';
+import { encryptedCursorSchema } from '../core/cursor.js';
 
 export const listCityMembers = {
   accessLevel: ACCESS_LEVEL.MEMBER,
-  inputSchema: z.strictObject({ cursor: cursorSchema }),
+  inputSchema: z.strictObject({ cursor: encryptedCursorSchema }),
 
   async handleRequest({ cursor }, context) {
     const { profiles, exclusions, nextCursor } = await searchMembers(context, {

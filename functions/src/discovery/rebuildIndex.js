@@ -6,6 +6,7 @@ import {
   SHARD_COLLECTION,
   writeIndexEntries,
 } from './indexRecords.js';
+import { splitIntoChunks } from '../core/batches.js';
 
 const BATCH_SIZE = 500;
 
@@ -55,11 +56,11 @@ async function pruneShard(db, shardRef, bucketCount) {
   const { regionId, records } = (await shardRef.get()).data();
   const userIds = Object.keys(records ?? {});
   let removedCount = 0;
-  for (let offset = 0; offset < userIds.length; offset += BATCH_SIZE) {
+  for (const chunk of splitIntoChunks(userIds, BATCH_SIZE)) {
     removedCount += await removeMisplacedRecords(db, {
       regionId,
       shardId: shardRef.id,
-      userIds: userIds.slice(offset, offset + BATCH_SIZE),
+      userIds: chunk,
       bucketCount,
     });
   }

@@ -2,15 +2,15 @@ import { getAgeReferenceDate } from '@toran/domain/age';
 import { isProfileListed } from '@toran/domain/eligibility';
 import { PAGE_SIZE } from '@toran/domain/limits';
 import { DAY_MS } from '@toran/domain/time';
-import { z } from 'zod';
 
 import { loadProfiles } from '../core/profileStore.js';
 import { consumeRateLimits } from '../core/rateLimits.js';
-import { decryptCursor, encryptCursor } from './cursor.js';
+import { decryptCursor, encryptCursor } from '../core/cursor.js';
 import { createCandidate } from './indexRecords.js';
 import { readRegionsAndExclusions } from './indexRegions.js';
 import { compareRanks, createRanker, selectTopRanks } from './ranking.js';
 import { loadShards } from './shardCache.js';
+import { listSeparatedIds } from '../core/exclusions.js';
 
 const UNVERIFIED_PAGE_LIMIT = {
   name: 'unverifiedPages',
@@ -21,7 +21,7 @@ const UNVERIFIED_PAGE_LIMIT = {
 // Bounds the reads of one request if the index has many stale records.
 const MAX_FILL_COUNT = 5;
 
-export const cursorSchema = z.string().min(1).max(400).nullish();
+const CURSOR_PURPOSE = 'memberSearch';
 
 function isRankCurrent(rank, profile, getRank) {
   const currentRank = isProfileListed(profile) && getRank(createCandidate(rank.userId, profile));
@@ -58,7 +58,7 @@ async function fillPage(context, { shards, getRank, afterRank }) {
  */
 export async function searchMembers(context, { filters, cursor, isEligible, areMatchesIncluded }) {
   const { db, clock, userId, profile: viewerProfile } = context;
-  const afterRank = cursor ? decryptCursor(context, cursor) : null;
+  const afterRank = cursor ? decryptCursor(context, CURSOR_PURPOSE, cursor) : null;
   if (viewerProfile.verification !== 'verified') {
     await consumeRateLimits(context, [UNVERIFIED_PAGE_LIMIT]);
   }
@@ -67,14 +67,16 @@ export async function searchMembers(context, { filters, cursor, isEligible, areM
   const shards = await loadShards(db, regions);
   const excludedIds = new Set([
     userId,
-    ...exclusions.blockedIds,
-    ...exclusions.blockedByIds,
-    ...exclusions.unmatchedIds,
+    ...listSeparatedIds(exclusions),
     ...(areMatchesIncluded ? [] : exclusions.matchedIds),
   ]);
   const currentDate = getAgeReferenceDate(clock.getTime());
   const getRank = createRanker({ viewerProfile, filters, isEligible, excludedIds, currentDate });
 
   const { profiles, lastRank } = await fillPage(context, { shards, getRank, afterRank });
-  return { profiles, exclusions, nextCursor: lastRank && encryptCursor(context, lastRank) };
+  return {
+    profiles,
+    exclusions,
+    nextCursor: lastRank && encryptCursor(context, CURSOR_PURPOSE, lastRank),
+  };
 }

@@ -1,5 +1,4 @@
 import { MAX_OPEN_PROPOSAL_COUNT } from '@toran/domain/family';
-import { PAGE_SIZE } from '@toran/domain/limits';
 import { documentIdSchema, emptyInputSchema } from '@toran/domain/schemas';
 import { z } from 'zod';
 
@@ -10,6 +9,7 @@ import { loadMarkersByCandidateId } from './markerStore.js';
 import { getHistoryStartTime, loadCardProfiles, loadVisibleProposal } from './proposalAccess.js';
 import { projectProposalPhoto } from './proposalPhoto.js';
 import { queryProposalsOfGroup } from './proposalStore.js';
+import { pageInputSchema, readPage } from '../core/paging.js';
 
 /** Returns the reduced profile, or null. Only the seeker's copy has `userId`. */
 async function loadCard(context, proposal) {
@@ -49,36 +49,28 @@ export const getProposalCards = {
 /** Returns a page of a group's closed proposals, newest first. */
 export const listClosedProposals = {
   accessLevel: ACCESS_LEVEL.PERSONAL,
-  inputSchema: z.strictObject({
-    groupId: documentIdSchema,
-    cursor: z.strictObject({ closedAt: z.int(), id: documentIdSchema }).nullish(),
-  }),
+  inputSchema: pageInputSchema.extend({ groupId: documentIdSchema }),
 
   async handleRequest({ groupId, cursor }, context) {
     const { userId } = context;
     const group = parseVisibleGroup(await getGroupRef(context, groupId).get(), userId);
     const query = queryProposalsOfGroup(context, groupId)
       .where('viewerIds', 'array-contains', userId)
-      .where('closedAt', '>=', getHistoryStartTime(group, userId))
-      .orderBy('closedAt', 'desc')
-      .orderBy('__name__', 'desc')
-      .limit(PAGE_SIZE + 1);
-    const { docs } = await (cursor ? query.startAfter(cursor.closedAt, cursor.id) : query).get();
+      .where('closedAt', '>=', getHistoryStartTime(group, userId));
+    const { records, nextCursor } = await readPage(query, {
+      timeField: 'closedAt',
+      direction: 'desc',
+      cursor,
+    });
 
     const items = await Promise.all(
-      docs.slice(0, PAGE_SIZE).map(async snapshot => {
-        const proposal = snapshot.data();
+      records.map(async proposal => {
         const { id, status, approveCount, declineCount, closedAt } = proposal;
         const card = await loadCard(context, proposal);
         return { id, status, approveCount, declineCount, closedAt, card };
       })
     );
-    const lastItem = items.at(-1);
-    const hasNextPage = docs.length > PAGE_SIZE;
-    return {
-      items,
-      nextCursor: hasNextPage ? { closedAt: lastItem.closedAt, id: lastItem.id } : null,
-    };
+    return { items, nextCursor };
   },
 };
 

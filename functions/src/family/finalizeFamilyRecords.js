@@ -1,5 +1,6 @@
 import { purgeGroup } from './deleteGroup.js';
 import { updateProposalIfOpen } from './proposalStore.js';
+import { processEach } from '../core/processEach.js';
 
 const PROPOSAL_BATCH_SIZE = 500;
 const GROUP_BATCH_SIZE = 20;
@@ -11,9 +12,7 @@ async function closeOverdueProposals(context) {
     .where('closesAt', '<=', context.clock.getTime())
     .limit(PROPOSAL_BATCH_SIZE)
     .get();
-  for (const snapshot of docs) {
-    await updateProposalIfOpen(context, snapshot.id);
-  }
+  await processEach(docs, ({ id }) => updateProposalIfOpen(context, id));
 }
 
 async function resumeGroupDeletions(context) {
@@ -22,16 +21,13 @@ async function resumeGroupDeletions(context) {
     .where('isDeleted', '==', true)
     .limit(GROUP_BATCH_SIZE)
     .get();
-  for (const snapshot of docs) {
-    await purgeGroup(context, snapshot.id);
-  }
+  await processEach(docs, ({ id }) => purgeGroup(context, id));
 }
 
 export const finalizeFamilyRecords = {
   schedule: 'every 5 minutes',
 
   async runJob(context) {
-    await closeOverdueProposals(context);
-    await resumeGroupDeletions(context);
+    await processEach([closeOverdueProposals, resumeGroupDeletions], runStep => runStep(context));
   },
 };

@@ -9,7 +9,6 @@ import { addVoter, isVoteDue, markWithdrawn } from '@toran/domain/proposalState'
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { isSeparated, readExclusions } from '../core/exclusions.js';
 import { OperationError } from '../core/OperationError.js';
-import { readProfile } from '../core/profileStore.js';
 import { queueNotification } from '../notifications/queueNotification.js';
 import { getGroupRef, queryGroupsOfUser } from './groupStore.js';
 import {
@@ -24,6 +23,7 @@ import {
   readOpenProposals,
   updateOpenProposal,
 } from './proposalStore.js';
+import { readOwnProfile } from '../profiles/profileGuards.js';
 
 /** Public, so that a relative learns of an unusable code before signing in. */
 export const previewFamilyInvite = {
@@ -93,7 +93,7 @@ async function joinGroup(transaction, context, input) {
   const { invite, group } = await readInvitedGroup(transaction, context, input.code);
   const [exclusions, profile, groupSnapshots, openProposals] = await Promise.all([
     readExclusions(transaction, context, userId),
-    readProfile(transaction, context, userId),
+    readOwnProfile(transaction, context),
     queryGroupsOfUser(context, userId).get(),
     readOpenProposals(transaction, context, group.id),
   ]);

@@ -1,10 +1,9 @@
-import { HOUR_MS } from '@toran/domain/time';
-
 import { getApprovedPhotos } from '../core/projections.js';
 import { createSignature, isSignatureValid } from '../core/signing.js';
 import { loadCardProfiles, loadVisibleProposal } from './proposalAccess.js';
+import { getPhotoUrlExpiry } from '../core/photoUrls.js';
+import { getVariantPath } from '../media/photoObjects.js';
 
-const URL_LIFETIME_HOURS = 2;
 const SIZES = ['160', '720'];
 
 /**
@@ -16,7 +15,7 @@ export function projectProposalPhoto(context, { proposalId, viewerId, profile })
   if (!photo) return null;
 
   const id = createSignature(context, 'proposalPhotoId', `${proposalId}:${photo.id}`);
-  const expires = (Math.ceil(context.clock.getTime() / HOUR_MS) + URL_LIFETIME_HOURS) * HOUR_MS;
+  const expires = getPhotoUrlExpiry(context);
   const signature = createSignature(
     context,
     'proposalPhoto',
@@ -37,7 +36,7 @@ async function loadImage(context, { proposalId, viewerId, expires, signature, si
   const proposal = await loadVisibleProposal(context, { proposalId, viewerId });
   const profiles = proposal && (await loadCardProfiles(context, { proposal, viewerId }));
   const photo = profiles && getApprovedPhotos(profiles.candidateProfile)[0];
-  return photo ? context.objectStore.readObject(`${photo.path}/${size}.jpg`) : null;
+  return photo ? context.objectStore.readObject(getVariantPath(photo.path, size)) : null;
 }
 
 export const proposalPhoto = {

@@ -1,7 +1,5 @@
 import { getInterestStatus, MAX_INTERESTS_PER_DAY } from '@toran/domain/interests';
-import { documentIdSchema } from '@toran/domain/schemas';
 import { DAY_MS } from '@toran/domain/time';
-import { z } from 'zod';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { createMatch } from '../core/matches.js';
@@ -10,6 +8,7 @@ import { checkRateLimit } from '../core/rateLimits.js';
 import { queueNotification } from '../notifications/queueNotification.js';
 import { getInterestRef, readPair, writeInterest, writeInterestAnswer } from './interestStore.js';
 import { assertPeerVisible, describeRelationship } from './relationship.js';
+import { targetUserSchema } from '../safety/targetUser.js';
 
 const DAILY_LIMIT = {
   name: 'interests',
@@ -20,8 +19,6 @@ const DAILY_LIMIT = {
 
 // One sender's concurrent requests all contend for the daily counter; the default is 5 attempts.
 const SEND_TRANSACTION_OPTIONS = { maxAttempts: 10 };
-
-const peerInputSchema = z.strictObject({ userId: documentIdSchema });
 
 function assertInterestPending({ clock }, interest) {
   const status = interest && getInterestStatus(interest, clock.getTime());
@@ -54,7 +51,7 @@ function writeAcceptance(transaction, context, interest) {
 /** Returns `{ matchId }`, which is null unless the peer had already sent an interest. */
 export const sendInterest = {
   accessLevel: ACCESS_LEVEL.VERIFIED,
-  inputSchema: peerInputSchema,
+  inputSchema: targetUserSchema,
 
   handleRequest({ userId: peerId }, context) {
     return context.db.runTransaction(async transaction => {
@@ -85,7 +82,7 @@ export const sendInterest = {
 
 export const acceptInterest = {
   accessLevel: ACCESS_LEVEL.VERIFIED,
-  inputSchema: peerInputSchema,
+  inputSchema: targetUserSchema,
 
   handleRequest({ userId: peerId }, context) {
     return context.db.runTransaction(async transaction => {
@@ -102,7 +99,7 @@ export const acceptInterest = {
 
 export const declineInterest = {
   accessLevel: ACCESS_LEVEL.MEMBER,
-  inputSchema: peerInputSchema,
+  inputSchema: targetUserSchema,
 
   handleRequest({ userId: peerId }, context) {
     return context.db.runTransaction(async transaction => {
@@ -119,7 +116,7 @@ export const declineInterest = {
 
 export const withdrawInterest = {
   accessLevel: ACCESS_LEVEL.MEMBER,
-  inputSchema: peerInputSchema,
+  inputSchema: targetUserSchema,
 
   handleRequest({ userId: peerId }, context) {
     return context.db.runTransaction(async transaction => {

@@ -1,7 +1,4 @@
 import { getInterestStatus, INTEREST_LIFETIME_MS } from '@toran/domain/interests';
-import { PAGE_SIZE } from '@toran/domain/limits';
-import { documentIdSchema } from '@toran/domain/schemas';
-import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
@@ -9,20 +6,19 @@ import { loadExclusions } from '../core/exclusions.js';
 import { loadProfiles } from '../core/profileStore.js';
 import { projectCard } from '../core/projections.js';
 import { describeRelationship, isPeerVisible } from './relationship.js';
+import { cursorSchema, readPage } from '../core/paging.js';
 
 // Bounds the reads of one request when consecutive pages hold only unavailable members.
 const MAX_SCANNED_PAGE_COUNT = 5;
 
 function createQuery({ db, clock, userId }, direction) {
   const interests = db.collection('interests');
-  const query =
-    direction === 'sent'
-      ? interests.where('fromUserId', '==', userId)
-      : interests
-          .where('toUserId', '==', userId)
-          .where('status', '==', 'sent')
-          .where('createdAt', '>', clock.getTime() - INTEREST_LIFETIME_MS);
-  return query.orderBy('createdAt', 'desc').orderBy(FieldPath.documentId(), 'desc');
+  return direction === 'sent'
+    ? interests.where('fromUserId', '==', userId)
+    : interests
+        .where('toUserId', '==', userId)
+        .where('status', '==', 'sent')
+        .where('createdAt', '>', clock.getTime() - INTEREST_LIFETIME_MS);
 }
 
 function projectInterest(context, interest, pair) {
@@ -36,12 +32,14 @@ function projectInterest(context, interest, pair) {
 }
 
 async function loadPage(context, { direction, cursor }) {
-  const query = createQuery(context, direction).limit(PAGE_SIZE + 1);
-  const [{ docs }, exclusions] = await Promise.all([
-    (cursor ? query.startAfter(cursor.createdAt, cursor.id) : query).get(),
+  const [{ records: interests, nextCursor }, exclusions] = await Promise.all([
+    readPage(createQuery(context, direction), {
+      timeField: 'createdAt',
+      direction: 'desc',
+      cursor,
+    }),
     loadExclusions(context, context.userId),
   ]);
-  const interests = docs.slice(0, PAGE_SIZE).map(doc => ({ id: doc.id, ...doc.data() }));
   const isSent = direction === 'sent';
   const peerIds = interests.map(interest => (isSent ? interest.toUserId : interest.fromUserId));
   const profiles = await loadProfiles(context, peerIds);
@@ -55,8 +53,7 @@ async function loadPage(context, { direction, cursor }) {
     };
     return isPeerVisible(context, pair) ? [projectInterest(context, interest, pair)] : [];
   });
-  const { id, createdAt } = interests.at(-1) ?? {};
-  return { items, nextCursor: docs.length > PAGE_SIZE ? { id, createdAt } : null };
+  return { items, nextCursor };
 }
 
 /** Lists, newest first, the pending received interests or the sent ones of every status. */
@@ -64,7 +61,7 @@ export const listInterests = {
   accessLevel: ACCESS_LEVEL.MEMBER,
   inputSchema: z.strictObject({
     direction: z.enum(['received', 'sent']),
-    cursor: z.strictObject({ id: documentIdSchema, createdAt: z.int() }).nullish(),
+    cursor: cursorSchema,
   }),
 
   async handleRequest({ direction, cursor }, context) {

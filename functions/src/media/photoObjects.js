@@ -4,9 +4,10 @@ import { HOUR_MS } from '@toran/domain/time';
 
 import { createRandomId } from '../core/randomId.js';
 import { encodeJpeg, openImage } from './images.js';
+import { processEach } from '../core/processEach.js';
 
 export const SERVED_PHOTO_SIZES = [1440, 720, 160];
-const BLURRED_SIZE = 16;
+export const BLURRED_PHOTO_SIZE = 16;
 const BLUR_SIGMA = 1.2;
 const ATTACH_TIMEOUT_MS = HOUR_MS;
 const SWEEP_BATCH_SIZE = 200;
@@ -28,8 +29,8 @@ export async function encodePhotoVariants(image) {
   const smallerVariants = await Promise.all(
     smallerSizes.map(async size => [size, await encodeJpeg(largestImage, size)])
   );
-  const blurredBuffer = await encodeJpeg(largestImage.blur(BLUR_SIGMA), BLURRED_SIZE);
-  return [[largestSize, largestBuffer], ...smallerVariants, [BLURRED_SIZE, blurredBuffer]];
+  const blurredBuffer = await encodeJpeg(largestImage.blur(BLUR_SIGMA), BLURRED_PHOTO_SIZE);
+  return [[largestSize, largestBuffer], ...smallerVariants, [BLURRED_PHOTO_SIZE, blurredBuffer]];
 }
 
 /**
@@ -64,7 +65,7 @@ export function queuePhotoDeletion(transaction, context, photo) {
 
 export async function deletePhotoObjects(context, photo) {
   await Promise.all(
-    [...SERVED_PHOTO_SIZES, BLURRED_SIZE].map(size =>
+    [...SERVED_PHOTO_SIZES, BLURRED_PHOTO_SIZE].map(size =>
       context.objectStore.deleteObject(getVariantPath(photo.path, size))
     )
   );
@@ -80,8 +81,6 @@ export const sweepPhotoObjects = {
       .where('dueAt', '<=', context.clock.getTime())
       .limit(SWEEP_BATCH_SIZE)
       .get();
-    for (const snapshot of docs) {
-      await deletePhotoObjects(context, snapshot.data());
-    }
+    await processEach(docs, snapshot => deletePhotoObjects(context, snapshot.data()));
   },
 };

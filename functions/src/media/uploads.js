@@ -7,6 +7,7 @@ import { deleteQueryResults } from '../core/batches.js';
 import { OperationError } from '../core/OperationError.js';
 import { createRandomId } from '../core/randomId.js';
 import { openImage } from './images.js';
+import { processEach } from '../core/processEach.js';
 
 const UPLOAD_PREFIX = 'uploads/';
 const UPLOAD_URL_LIFETIME_MS = 10 * MINUTE_MS;
@@ -67,11 +68,10 @@ export const sweepUploads = {
     const cutoffTime = clock.getTime() - UPLOAD_LIFETIME_MS;
     // Objects are swept by name, not by document: an upload URL outlives a deleted document.
     const objects = await objectStore.listObjects(UPLOAD_PREFIX, { limit: SWEEP_BATCH_SIZE });
-    for (const { path } of objects) {
-      if (Number.parseInt(path.slice(UPLOAD_PREFIX.length), 10) <= cutoffTime) {
-        await objectStore.deleteObject(path);
-      }
-    }
+    const expiredObjects = objects.filter(
+      ({ path }) => Number.parseInt(path.slice(UPLOAD_PREFIX.length), 10) <= cutoffTime
+    );
+    await processEach(expiredObjects, ({ path }) => objectStore.deleteObject(path));
     await deleteQueryResults(db.collection('uploads').where('createdAt', '<=', cutoffTime));
   },
 };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { loadStaffAccounts } from './accounts.js';
-import { cursorSchema, readPage } from './pages.js';
+import { cursorSchema, readPage } from '../core/paging.js';
 
 /** Lists the audit log newest first, optionally only the entries about `targetUserId`. */
 export const listAuditEntries = {

@@ -6,7 +6,7 @@ import { OperationError } from '../core/OperationError.js';
 import { loadAccountRecord } from './accountRecord.js';
 import { loadStaffAccounts } from './accounts.js';
 import { writeAuditEntry } from './auditLog.js';
-import { cursorSchema, readPage } from './pages.js';
+import { cursorSchema, readPage } from '../core/paging.js';
 
 export async function readReport(transaction, { db }, reportId) {
   const snapshot = await transaction.get(db.doc(`reports/${reportId}`));

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@toran/domain/time';
 import { getMailRecipient, getUserAddresses } from '../auth/addresses.js';
 import { logger } from '../core/logger.js';
 import { getTranslator } from '../core/translate.js';
+import { processEach } from '../core/processEach.js';
 
 const FIRST_RETRY_DELAY_MS = 2 * MINUTE_MS;
 // With doubling delays, the last attempt is about 17 hours after the first.
@@ -69,7 +70,5 @@ export async function retryDueMailJobs(context) {
     .where('nextAttemptAt', '<=', context.clock.getTime())
     .limit(RETRY_BATCH_SIZE)
     .get();
-  for (const { id } of docs) {
-    await deliverMailJob(context, id);
-  }
+  await processEach(docs, ({ id }) => deliverMailJob(context, id));
 }

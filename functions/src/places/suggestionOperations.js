@@ -1,4 +1,3 @@
-import { PAGE_SIZE } from '@toran/domain/limits';
 import { decodePosition, placeSuggestionSchema, roundPosition } from '@toran/domain/places';
 import { documentIdSchema } from '@toran/domain/schemas';
 import { DAY_MS } from '@toran/domain/time';
@@ -10,6 +9,7 @@ import { checkRateLimit } from '../core/rateLimits.js';
 import { createSignature } from '../core/signing.js';
 import { writeAuditEntry } from '../moderation/auditLog.js';
 import { assertPlaceIsNew, writeAddedPlace } from './placeStore.js';
+import { pageInputSchema, readPage } from '../core/paging.js';
 
 const SUGGESTION_RATE_LIMIT = { name: 'placeSuggestion', limit: 5, windowMs: DAY_MS };
 const REVIEWED_RETENTION_MS = 30 * DAY_MS;
@@ -42,28 +42,16 @@ export const suggestPlace = {
 
 export const listPlaceSuggestions = {
   accessLevel: ACCESS_LEVEL.MODERATOR,
-  inputSchema: z.strictObject({
-    cursor: z.strictObject({ createdAt: z.int().nonnegative(), id: documentIdSchema }).nullish(),
-  }),
+  inputSchema: pageInputSchema,
 
   async handleRequest({ cursor }, { db }) {
     const pendingQuery = db.collection('placeSuggestions').where('status', '==', 'pending');
-    const pageQuery = pendingQuery.orderBy('createdAt').orderBy('__name__').limit(PAGE_SIZE);
-    const [{ docs }, aggregate] = await Promise.all([
-      (cursor ? pageQuery.startAfter(cursor.createdAt, cursor.id) : pageQuery).get(),
+    const [{ records, nextCursor }, aggregate] = await Promise.all([
+      readPage(pendingQuery, { timeField: 'createdAt', cursor }),
       pendingQuery.count().get(),
     ]);
-    const items = docs.map(snapshot => ({
-      id: snapshot.id,
-      createdAt: snapshot.get('createdAt'),
-      ...snapshot.get('place'),
-    }));
-    const lastItem = items[PAGE_SIZE - 1];
-    return {
-      items,
-      pendingCount: aggregate.data().count,
-      nextCursor: lastItem ? { createdAt: lastItem.createdAt, id: lastItem.id } : null,
-    };
+    const items = records.map(({ id, createdAt, place }) => ({ id, createdAt, ...place }));
+    return { items, pendingCount: aggregate.data().count, nextCursor };
   },
 };
 

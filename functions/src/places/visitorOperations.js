@@ -5,13 +5,11 @@ import { documentIdSchema } from '@toran/domain/schemas';
 import { z } from 'zod';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
-import { loadExclusions } from '../core/exclusions.js';
+import { listSeparatedIds, loadExclusions } from '../core/exclusions.js';
 import { loadProfiles } from '../core/profileStore.js';
 import { projectVisitor } from '../core/projections.js';
 import { loadAddedPlaces, loadPlace } from './placeStore.js';
-
-// Firestore's limit on the values of an `in` filter.
-const MAX_IN_VALUE_COUNT = 30;
+import { MAX_IN_VALUE_COUNT, splitIntoChunks } from '../core/batches.js';
 
 function queryVisibleCheckIns({ db, clock }, placeId) {
   return db
@@ -26,17 +24,10 @@ function queryVisibleCheckIns({ db, clock }, placeId) {
  * caller. The reads depend on the number of those people, not on the number of visitors.
  */
 async function loadHiddenCheckIns(context) {
-  const { blockedIds, blockedByIds, unmatchedIds } = await loadExclusions(context, context.userId);
-  const userIds = [...new Set([...blockedIds, ...blockedByIds, ...unmatchedIds])];
-  const queries = [];
-  for (let index = 0; index < userIds.length; index += MAX_IN_VALUE_COUNT) {
-    queries.push(
-      context.db
-        .collection('checkIns')
-        .where('userId', 'in', userIds.slice(index, index + MAX_IN_VALUE_COUNT))
-        .where('visible', '==', true)
-    );
-  }
+  const userIds = [...new Set(listSeparatedIds(await loadExclusions(context, context.userId)))];
+  const queries = splitIntoChunks(userIds, MAX_IN_VALUE_COUNT).map(chunk =>
+    context.db.collection('checkIns').where('userId', 'in', chunk).where('visible', '==', true)
+  );
   const results = await Promise.all(queries.map(query => query.get()));
   return results
     .flatMap(({ docs }) => docs.map(snapshot => snapshot.data()))

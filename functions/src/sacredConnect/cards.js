@@ -4,11 +4,12 @@ import { createPairId } from '@toran/domain/pairId';
 import { getCardState } from '@toran/domain/sacredConnect';
 
 import { getApprovedPhotos, projectAnonymousCard } from '../core/projections.js';
-import { getVariantPath } from '../media/photoObjects.js';
+import { BLURRED_PHOTO_SIZE, getVariantPath } from '../media/photoObjects.js';
 import { readPair } from './pairs.js';
+import { processEach } from '../core/processEach.js';
+import { splitIntoChunks } from '../core/batches.js';
 
 const OTHER_SIDE = { a: 'b', b: 'a' };
-const BLURRED_PHOTO_SIZE = 16;
 const SYNC_CONCURRENCY = 10;
 
 // The image is inlined, because its URL would hold the photo's path.
@@ -73,19 +74,24 @@ export async function writePair(transaction, context, pair) {
   });
 }
 
-/** Updates the cards of a pair that has a candidate. */
-export function syncPair(context, candidateRef) {
+/** Updates the cards of a pair that has a candidate, after applying `changeCandidate` to it. */
+export function syncPair(context, candidateRef, changeCandidate = same => same) {
   return context.db.runTransaction(async transaction => {
     const userIds = (await transaction.get(candidateRef)).get('userIds');
-    if (userIds)
-      await writePair(transaction, context, await readPair(transaction, context, userIds));
+    if (!userIds) return;
+
+    const pair = await readPair(transaction, context, userIds);
+    await writePair(transaction, context, { ...pair, candidate: changeCandidate(pair.candidate) });
   });
 }
 
 export async function syncPairs(context, query) {
   const { docs } = await query.select().get();
-  for (let index = 0; index < docs.length; index += SYNC_CONCURRENCY) {
-    const chunk = docs.slice(index, index + SYNC_CONCURRENCY);
-    await Promise.all(chunk.map(snapshot => syncPair(context, snapshot.ref)));
-  }
+  const syncChunk = async chunk => {
+    const promises = chunk.map(({ ref }) => syncPair(context, ref));
+    // A function loses its CPU when it returns, so a failure waits for the rest of the chunk.
+    await Promise.allSettled(promises);
+    await Promise.all(promises);
+  };
+  await processEach(splitIntoChunks(docs, SYNC_CONCURRENCY), syncChunk);
 }

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { loadProfiles } from '../core/profileStore.js';
 import { createRandomId } from '../core/randomId.js';
-import { decryptCursor, encryptCursor } from '../discovery/cursor.js';
+import { decryptCursor, encryptCursor, encryptedCursorSchema } from '../core/cursor.js';
 import { writePair } from './cards.js';
 import {
   areProfilesEligible,
@@ -16,19 +16,23 @@ import {
   readPair,
 } from './pairs.js';
 
+const CURSOR_PURPOSE = 'sacredConnect';
+
 async function loadVisitorPage(context, { placeIds, cursor }) {
   const query = queryOptedInCheckIns(context)
     .where('placeId', 'in', placeIds)
     .orderBy(FieldPath.documentId(), 'desc')
     .limit(PAGE_SIZE);
   const { docs } = await (
-    cursor ? query.startAfter(...decryptCursor(context, cursor)) : query
+    cursor ? query.startAfter(...decryptCursor(context, CURSOR_PURPOSE, cursor)) : query
   ).get();
   const last = docs[PAGE_SIZE - 1];
   const userIds = docs.map(snapshot => snapshot.get('userId'));
   return {
     visitorIds: [...new Set(userIds)].filter(userId => userId !== context.userId),
-    nextCursor: last ? encryptCursor(context, [last.get('expiresAt'), last.id]) : null,
+    nextCursor: last
+      ? encryptCursor(context, CURSOR_PURPOSE, [last.get('expiresAt'), last.id])
+      : null,
   };
 }
 
@@ -64,7 +68,7 @@ function issueCard(context, visitorId) {
 /** Issues cards for one page of the people who share a place with the caller. */
 export const findSacredCards = {
   accessLevel: ACCESS_LEVEL.VERIFIED,
-  inputSchema: z.strictObject({ cursor: z.string().max(1000).optional() }),
+  inputSchema: z.strictObject({ cursor: encryptedCursorSchema }),
 
   async handleRequest({ cursor }, context) {
     const { docs } = await queryOwnCheckIns(context, context.userId).get();

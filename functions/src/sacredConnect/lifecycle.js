@@ -2,6 +2,7 @@ import { drainQuery } from '../core/batches.js';
 import { isChangeLimitedTo } from '../core/changedFields.js';
 import { syncPair, syncPairs } from './cards.js';
 import { getCandidateRef } from './pairs.js';
+import { applySacredAction } from '@toran/domain/sacredConnect';
 
 const FIELDS_WITHOUT_CARD_EFFECT = ['bio', 'city', 'cityId', 'geoHash', 'showCity', 'showInPlaces'];
 
@@ -22,8 +23,14 @@ export function handleCheckInChange(context, { userId }) {
   return syncPairs(context, queryOpenPairs(context, userId).where('wasMutual', '==', false));
 }
 
-export function handleBlockChange(context, { blockerId, blockedId }) {
-  return syncPair(context, getCandidateRef(context, [blockerId, blockedId]));
+function closePair(candidate) {
+  return applySacredAction(applySacredAction(candidate, 'a', 'skip'), 'b', 'skip');
+}
+
+// Closed for good: if an unblock restored the card, a block would identify its member at no cost.
+export async function handleBlockChange(context, { blockerId, blockedId, isBlocked }) {
+  if (!isBlocked) return;
+  await syncPair(context, getCandidateRef(context, [blockerId, blockedId]), closePair);
 }
 
 export function handleMatchEnd(context, { userIds }) {

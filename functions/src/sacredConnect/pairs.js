@@ -4,9 +4,7 @@ import { createPairId } from '@toran/domain/pairId';
 import { isSeparated, readExclusions } from '../core/exclusions.js';
 import { OperationError } from '../core/OperationError.js';
 import { readProfile } from '../core/profileStore.js';
-
-// The most values that Firestore's `in` operator takes.
-const MAX_PLACE_COUNT = 30;
+import { MAX_IN_VALUE_COUNT } from '../core/batches.js';
 
 export function getCandidateRef({ db }, userIds) {
   return db.doc(`sacredCandidates/${createPairId(...userIds)}`);
@@ -40,7 +38,7 @@ export function queryOptedInCheckIns({ db, clock }) {
 }
 
 export function queryOwnCheckIns(context, userId) {
-  return queryOptedInCheckIns(context).where('userId', '==', userId).limit(MAX_PLACE_COUNT);
+  return queryOptedInCheckIns(context).where('userId', '==', userId).limit(MAX_IN_VALUE_COUNT);
 }
 
 /** Returns `{ placeId, expiresAt }` of the place that the pair shares the longest, or null. */

@@ -9,7 +9,7 @@ const EXCLUSION_LIST_NAMES = ['blockedIds', 'blockedByIds', 'matchedIds', 'unmat
 /** Exports the user's own blocks. Blocks of the user are private to the blocker. */
 export async function exportBlocks({ db }, { userId }) {
   const { docs } = await db.collection('blocks').where('blockerId', '==', userId).get();
-  return { blockedMembers: docs.map(projectBlock) };
+  return { blockedMembers: docs.map(snapshot => projectBlock(snapshot.data())) };
 }
 
 export async function deleteBlocksAndExclusions(context, { userId }) {

@@ -1,15 +1,12 @@
-import { PAGE_SIZE } from '@toran/domain/limits';
-import { documentIdSchema } from '@toran/domain/schemas';
 import { DAY_MS } from '@toran/domain/time';
-import { z } from 'zod';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { updateExclusions } from '../core/exclusions.js';
 import { getBlockRef, separateMembers } from './separateMembers.js';
 import { assertOtherUser, targetUserSchema } from './targetUser.js';
+import { pageInputSchema, readPage } from '../core/paging.js';
 
-export function projectBlock(snapshot) {
-  const { blockedId, blockedFirstName, createdAt } = snapshot.data();
+export function projectBlock({ blockedId, blockedFirstName, createdAt }) {
   return { userId: blockedId, firstName: blockedFirstName, createdAt };
 }
 
@@ -57,26 +54,15 @@ export const unblockMember = {
 
 export const listBlockedMembers = {
   accessLevel: ACCESS_LEVEL.MEMBER,
-  inputSchema: z.strictObject({
-    cursor: z.strictObject({ createdAt: z.int(), userId: documentIdSchema }).nullish(),
-  }),
+  inputSchema: pageInputSchema,
 
   async handleRequest({ cursor }, { db, userId }) {
-    const firstPageQuery = db
-      .collection('blocks')
-      .where('blockerId', '==', userId)
-      .orderBy('createdAt', 'desc')
-      .orderBy('blockedId')
-      .limit(PAGE_SIZE);
-    const pageQuery = cursor
-      ? firstPageQuery.startAfter(cursor.createdAt, cursor.userId)
-      : firstPageQuery;
-
-    const items = (await pageQuery.get()).docs.map(projectBlock);
-    const lastItem = items[PAGE_SIZE - 1];
-    return {
-      items,
-      nextCursor: lastItem ? { createdAt: lastItem.createdAt, userId: lastItem.userId } : null,
-    };
+    const query = db.collection('blocks').where('blockerId', '==', userId);
+    const { records, nextCursor } = await readPage(query, {
+      timeField: 'createdAt',
+      direction: 'desc',
+      cursor,
+    });
+    return { items: records.map(projectBlock), nextCursor };
   },
 };

@@ -119,7 +119,7 @@ test('blocking a deleted account hides the conversation and stores nothing about
 
 test('pages through blocks of the same millisecond exactly once', async () => {
   const member = await backend.createMember();
-  const blockedIds = Array.from({ length: 25 }, (_, index) => `blocked${index + 10}`);
+  const blockedIds = Array.from({ length: 25 }, (_, index) => `blocked${34 - index}`);
   await Promise.all(
     blockedIds.map(blockedId =>
       backend.db.doc(`blocks/${member.userId}_${blockedId}`).set({

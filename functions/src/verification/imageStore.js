@@ -1,16 +1,15 @@
 // ID images and selfies are encrypted with one key per request. The key is in Firestore, so a leak
 // of the bucket, or a soft-deleted copy of an object, yields no image.
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { HOUR_MS } from '@toran/domain/time';
 
 import { createRandomId } from '../core/randomId.js';
+import { processEach } from '../core/processEach.js';
+import { decryptBuffer, encryptBuffer } from '../core/encryption.js';
 
 const IMAGE_NAMES = ['idImage', 'selfie'];
-const ALGORITHM = 'aes-256-gcm';
 const KEY_BYTES = 32;
-const IV_BYTES = 12;
-const TAG_BYTES = 16;
 const DELETION_BATCH_SIZE = 200;
 // Longer than any function can run, so the job never deletes the images of a submission in flight.
 const UNCOMMITTED_IMAGE_LIFETIME_MS = HOUR_MS;
@@ -21,19 +20,6 @@ function getObjectPath(imageId, imageName) {
 
 function getDeletionRef({ db }, imageId) {
   return db.doc(`verificationImageDeletions/${imageId}`);
-}
-
-function encryptImage(image, key) {
-  const iv = randomBytes(IV_BYTES);
-  const cipher = createCipheriv(ALGORITHM, key, iv);
-  const ciphertext = Buffer.concat([cipher.update(image), cipher.final()]);
-  return Buffer.concat([iv, ciphertext, cipher.getAuthTag()]);
-}
-
-function decryptImage(object, key) {
-  const decipher = createDecipheriv(ALGORITHM, key, object.subarray(0, IV_BYTES));
-  decipher.setAuthTag(object.subarray(-TAG_BYTES));
-  return Buffer.concat([decipher.update(object.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]);
 }
 
 export function scheduleImageDeletion(transaction, context, { imageId, delayMs }) {
@@ -60,7 +46,7 @@ export async function writeImages(context, images) {
     IMAGE_NAMES.map(name =>
       context.objectStore.writeObject(
         getObjectPath(imageId, name),
-        encryptImage(images[name], imageKey),
+        encryptBuffer(images[name], imageKey),
         {
           contentType: 'application/octet-stream',
         }
@@ -77,7 +63,7 @@ export async function readImages({ objectStore }, { imageId, imageKey }) {
   );
   if (objects.includes(null)) return null;
 
-  const [idImage, selfie] = objects.map(object => decryptImage(object, imageKey));
+  const [idImage, selfie] = objects.map(object => decryptBuffer(object, imageKey));
   return { idImage, selfie };
 }
 
@@ -97,8 +83,6 @@ export const deleteVerificationImages = {
       .where('dueAt', '<=', context.clock.getTime())
       .limit(DELETION_BATCH_SIZE)
       .get();
-    for (const snapshot of docs) {
-      await deleteImages(context, snapshot.id);
-    }
+    await processEach(docs, ({ id }) => deleteImages(context, id));
   },
 };

@@ -1,6 +1,6 @@
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { loadProfiles } from '../core/profileStore.js';
-import { pageInputSchema, readPage } from '../moderation/pages.js';
+import { pageInputSchema, readPage } from '../core/paging.js';
 import { countOpenReports } from '../moderation/reportHistory.js';
 import { projectStaffSummary } from '../moderation/staffProjections.js';
 import { getAvailability } from './lease.js';

@@ -1,6 +1,6 @@
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { loadProfiles, readProfile } from '../core/profileStore.js';
-import { pageInputSchema, readPage } from '../moderation/pages.js';
+import { pageInputSchema, readPage } from '../core/paging.js';
 import { projectStaffPhotos, projectStaffSummary } from '../moderation/staffProjections.js';
 
 export function getPhotoReviewRef({ db }, userId) {

@@ -7,7 +7,7 @@ import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { OperationError } from '../core/OperationError.js';
 import { loadProfiles } from '../core/profileStore.js';
 import { writeAuditEntry } from '../moderation/auditLog.js';
-import { readPage } from '../moderation/pages.js';
+import { readPage } from '../core/paging.js';
 import { loadReportHistory } from '../moderation/reportHistory.js';
 import { projectStaffPhotos, projectStaffSummary } from '../moderation/staffProjections.js';
 import { readImages } from './imageStore.js';
