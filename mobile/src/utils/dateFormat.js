@@ -5,7 +5,9 @@ import { isYesterday } from 'date-fns/isYesterday';
 import { getCalendars } from 'expo-localization';
 
 const FORMAT_OPTIONS = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  // With `hour12`, Hermes selects h11 or h24 for some locales and prints 0:30 pm or 24:30.
+  time12Hour: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  time24Hour: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
   dayAndMonth: { day: 'numeric', month: 'long' },
   shortDayAndMonth: { day: 'numeric', month: 'short' },
   fullDate: { day: 'numeric', month: 'long', year: 'numeric' },
@@ -16,17 +18,18 @@ const FORMAT_OPTIONS = {
 // Constructing an Intl.DateTimeFormat is slow on Hermes, and every message row formats a time.
 const formatterCache = new Map();
 
+function getFormatOptions(formatName) {
+  if (formatName !== 'time') return FORMAT_OPTIONS[formatName];
+  const { time12Hour, time24Hour } = FORMAT_OPTIONS;
+  return getCalendars()[0]?.uses24hourClock === false ? time12Hour : time24Hour;
+}
+
 function getFormatter(languageCode, formatName) {
   const key = `${languageCode}:${formatName}`;
   if (!formatterCache.has(key)) {
-    // With `hour12`, Hermes selects h11 or h24 for some locales and prints 0:30 pm or 24:30.
-    const hourCycle = getCalendars()[0]?.uses24hourClock === false ? 'h12' : 'h23';
     // The English catalog is British English.
     const locale = languageCode === 'en' ? 'en-GB' : languageCode;
-    formatterCache.set(
-      key,
-      new Intl.DateTimeFormat(locale, { ...FORMAT_OPTIONS[formatName], hourCycle })
-    );
+    formatterCache.set(key, new Intl.DateTimeFormat(locale, getFormatOptions(formatName)));
   }
   return formatterCache.get(key);
 }

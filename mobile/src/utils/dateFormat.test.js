@@ -12,7 +12,7 @@ test('a birth date keeps its day in America/New_York', () => {
 
 test.each([
   { languageCode: 'en', uses24hourClock: false, time: '12:30', expected: /^12:30\spm$/ },
-  { languageCode: 'hi', uses24hourClock: true, time: '00:30', expected: /^00?:30$/ },
+  { languageCode: 'hi', uses24hourClock: true, time: '00:30', expected: /^00:30$/ },
 ])(
   '$time in $languageCode follows uses24hourClock=$uses24hourClock',
   ({ languageCode, uses24hourClock, time, expected }) => {
