@@ -2,13 +2,15 @@ import { View } from 'react-native';
 
 import { PortraitTrio } from '../../components/PortraitTrio';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 
 export function FamilyHero({ title, message, titleVariant = 'title', pictureWidth = 264 }) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.hero}>
-      <PortraitTrio variant="family" width={pictureWidth} />
+      {!isCompact && <PortraitTrio variant="family" width={pictureWidth} />}
       <View style={styles.texts}>
         <Text variant={titleVariant} role="heading" align="center">
           {title}

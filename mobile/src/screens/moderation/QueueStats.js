@@ -41,5 +41,11 @@ export function QueueStats({ queueQuery }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  stat: { flexGrow: 1, minWidth: '30%', gap: 0, padding: spacing.md },
+  stat: {
+    flexGrow: 1,
+    minWidth: '30%',
+    justifyContent: 'space-between',
+    gap: 0,
+    padding: spacing.md,
+  },
 }));
