@@ -1,11 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backend, loadFixtures, renderApp } from './renderApp.js';
+import { pressButton } from './userActions.js';
 
 const LIST_SIZE = { width: 390, height: 844 };
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function openChats() {
   fireEvent.press(await screen.findByRole('tab', { name: /Chats/ }));

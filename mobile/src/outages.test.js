@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { LOOPBACK_HOST } from '@toran/dev/ports';
 import { simulatedCamera } from '@toran/dev/testing/cameraMock';
 import { backend, loadFixtures, readSignInCode, renderApp } from '@toran/dev/testing/renderApp';
+import { pressEnabledButton, typeText } from '@toran/dev/testing/userActions';
 import { convertProfileToForm, EMPTY_PROFILE_FORM } from '@toran/domain/profileForm';
 import * as ImagePicker from 'expo-image-picker';
 import { connectFunctionsEmulator } from 'firebase/functions';
@@ -42,14 +43,6 @@ function renderStoppableApp(account) {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 /** Opens the last onboarding step of `account`, with the answers of the first four saved. */
 async function openPhotosStep(account) {
   const { CREATE_PROFILE_INPUT } = await loadFixtures('profiles');
@@ -70,27 +63,27 @@ async function captureIdAndSelfie(account) {
   const { writeTestImageFile } = await loadFixtures('media');
   simulatedCamera.pictureUris = [await writeTestImageFile(), await writeTestImageFile()];
   await renderStoppableApp(account);
-  await pressButton(/settings/i);
-  await pressButton('Get verified');
+  await pressEnabledButton(/settings/i);
+  await pressEnabledButton('Get verified');
   await screen.findByText('Two quick photos');
-  await pressButton('Get verified');
+  await pressEnabledButton('Get verified');
   fireEvent.press(await screen.findByRole('radio', { name: /Passport/ }));
   for (const name of ['Open camera', 'Take photo', 'Use photo', 'Take photo', 'Use photo']) {
-    await pressButton(name);
+    await pressEnabledButton(name);
   }
 }
 
 test('with SMTP stopped, sign-in keeps the address and succeeds on retry', async () => {
   const { email } = await backend.createMember();
   await renderStoppableApp();
-  await pressButton('Continue with e-mail');
+  await pressEnabledButton('Continue with e-mail');
   await typeText('E-mail address', email);
   services.smtp.stop();
 
-  await pressButton('Send code');
+  await pressEnabledButton('Send code');
   await screen.findByText('We couldn’t send your code. Please try again in a moment.');
   await services.startAll();
-  await pressButton('Send code');
+  await pressEnabledButton('Send code');
   await typeText('6-digit code', await readSignInCode(email));
 
   expect(await screen.findByRole('tab', { name: /Discover/ })).toBeOnTheScreen();
@@ -104,10 +97,10 @@ test('with Functions stopped, onboarding keeps its answers and photo and succeed
   screen.getAllByRole('checkbox').forEach(checkbox => fireEvent.press(checkbox));
   services.functions.stop();
 
-  await pressButton('Create my profile');
+  await pressEnabledButton('Create my profile');
   await screen.findByText(SERVER_MESSAGE);
   await services.startAll();
-  await pressButton('Create my profile');
+  await pressEnabledButton('Create my profile');
 
   await screen.findByRole('heading', { name: 'Verification' });
   expect(await backend.getDocument(`profiles/${account.userId}`)).toMatchObject({
@@ -120,14 +113,14 @@ test('with Functions stopped, a vote keeps its comment and succeeds on retry', a
   const { createOpenProposal } = await loadFixtures('family');
   const { voters, proposalId } = await createOpenProposal(backend, { voterCount: 2 });
   await renderStoppableApp(voters[0]);
-  await pressButton('Give your opinion');
+  await pressEnabledButton('Give your opinion');
   await typeText('Or write your own', 'He seems kind.');
   services.functions.stop();
 
-  await pressButton('Approve');
+  await pressEnabledButton('Approve');
   await screen.findByText(SERVER_MESSAGE);
   await services.startAll();
-  await pressButton('Approve');
+  await pressEnabledButton('Approve');
 
   await screen.findByRole('button', { name: 'Change my vote' });
   const { votes } = await backend.getDocument(`proposals/${proposalId}`);
@@ -141,14 +134,14 @@ test.each([...OBJECT_STORE_OUTAGES, ['DELETE /object', SERVER_MESSAGE]])(
     const uri = await (await loadFixtures('media')).writeTestImageFile();
     ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri }] });
     await openPhotosStep(account);
-    await pressButton('Add a photo');
+    await pressEnabledButton('Add a photo');
     services.objectStore.stopOnRequest(requestPrefix);
 
-    await pressButton('Choose from my photos');
+    await pressEnabledButton('Choose from my photos');
     await screen.findByText(message);
     await services.startAll();
-    await pressButton('Not added');
-    await pressButton('Try again');
+    await pressEnabledButton('Not added');
+    await pressEnabledButton('Try again');
 
     await screen.findByLabelText('Photo 1, main photo');
     expect((await backend.callOperation(account, 'getOwnPhotos')).photos).toHaveLength(1);
@@ -162,10 +155,10 @@ test.each(OBJECT_STORE_OUTAGES)(
     await captureIdAndSelfie(account);
     services.objectStore.stopOnRequest(requestPrefix);
 
-    await pressButton('Send for review');
+    await pressEnabledButton('Send for review');
     await screen.findByText(message);
     await services.startAll();
-    await pressButton('Try again');
+    await pressEnabledButton('Try again');
 
     await screen.findByText('We’re checking your ID');
     expect(

@@ -2,14 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, readSignInCode, renderApp } from '@toran/dev/testing/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { pressButton, typeText } from '@toran/dev/testing/userActions';
 
 async function requestEmailCode(email) {
   await pressButton('Continue with e-mail');

@@ -11,7 +11,7 @@ beforeEach(async () => {
   pair = await fixtures.createCallPair(backend);
 });
 
-async function pressButton(name) {
+async function pressByLabel(name) {
   fireEvent.press(await screen.findByLabelText(name));
 }
 
@@ -32,7 +32,7 @@ async function receiveCall(kind, services) {
 
 async function acceptCall(kind, services) {
   const callId = await receiveCall(kind, services);
-  await pressButton('Accept');
+  await pressByLabel('Accept');
   await screen.findByText(/^00:\d\d$/);
   return callId;
 }
@@ -46,13 +46,13 @@ function expectCallState(callId, expectedState) {
 test('an outgoing call rings, connects, ends and leaves a row in the conversation', async () => {
   await openConversationAsCaller();
 
-  await pressButton('Voice call');
+  await pressByLabel('Voice call');
   expect(await screen.findByText('Calling…')).toBeOnTheScreen();
   await fixtures.respondToCall(backend, pair, 'acceptCall');
   expect(await screen.findByText(/^00:\d\d$/)).toBeOnTheScreen();
-  await pressButton('Hang up');
+  await pressByLabel('Hang up');
   expect(await screen.findByText(/^Call ended · 00:\d\d$/)).toBeOnTheScreen();
-  await pressButton('Close');
+  await pressByLabel('Close');
 
   expect(await screen.findByText(/lasted 00:\d\d$/)).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ test('a call to a member who is in another call shows that they are busy', async
   await fixtures.makeMemberBusy(backend, pair.callee);
   await openConversationAsCaller();
 
-  await pressButton('Video call');
+  await pressByLabel('Video call');
 
   expect(await screen.findByText('On another call')).toBeOnTheScreen();
 });
@@ -70,7 +70,7 @@ test('a call is refused at once while offline', async () => {
   await openConversationAsCaller();
   await setOnline(false);
 
-  await pressButton('Voice call');
+  await pressByLabel('Voice call');
 
   expect(await screen.findByText(/^You.re offline\./)).toBeOnTheScreen();
   expect(screen.queryByText('Calling…')).toBeNull();
@@ -91,7 +91,7 @@ test('acceptance check 10: B cannot call A after A blocks B', async () => {
 test('declining an incoming call tells the caller', async () => {
   const callId = await receiveCall('voice');
 
-  await pressButton('Decline');
+  await pressByLabel('Decline');
 
   await expectCallState(callId, 'declined');
 });
@@ -107,7 +107,7 @@ test('an incoming call that the caller cancels shows as missed', async () => {
 test('muting is signalled to the peer', async () => {
   const callId = await acceptCall('voice');
 
-  await pressButton('Mute');
+  await pressByLabel('Mute');
 
   await waitFor(async () => {
     const signal = await backend.getDocument(`calls/${callId}/signals/${pair.callee.userId}`);

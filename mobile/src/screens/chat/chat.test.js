@@ -3,7 +3,6 @@ import {
   findOwnMessage,
   openChats,
   openConversation,
-  pressButton,
   renderChatScenario,
   scrollMessagesTo,
   sendMessage,
@@ -11,6 +10,7 @@ import {
 } from '@toran/dev/testing/chatActions';
 import { setAppState } from '@toran/dev/testing/deviceState';
 import { backend, renderApp } from '@toran/dev/testing/renderApp';
+import { pressButton } from '@toran/dev/testing/userActions';
 
 import * as messageBubble from './MessageBubble';
 

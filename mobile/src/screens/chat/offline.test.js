@@ -4,13 +4,13 @@ import {
   findOwnMessage,
   openChats,
   openConversation,
-  pressButton,
   renderChatScenario,
   sendMessage,
   typeMessage,
 } from '@toran/dev/testing/chatActions';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend } from '@toran/dev/testing/renderApp';
+import { pressButton } from '@toran/dev/testing/userActions';
 
 async function readDeviceStorage() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

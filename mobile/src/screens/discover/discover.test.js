@@ -2,15 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+import { pressButton } from '@toran/dev/testing/userActions';
 
 import * as memberText from './memberText';
 
 const ROHAN = { firstName: 'Rohan', zodiacSign: 'aries' };
 let fixtures;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 // The city filter keeps the members of other tests out of the list.
 async function openDiscoverInOwnCity(account) {

@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+import { pressButton } from '@toran/dev/testing/userActions';
 import { DAY_MS } from '@toran/domain/time';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openVoteScreen() {
   const { createOpenProposal } = await loadFixtures('family');

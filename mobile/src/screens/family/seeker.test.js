@@ -1,16 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
-
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
+import { pressControl } from '@toran/dev/testing/userActions';
 
 test('acceptance check 6: two approvals and one decline close the proposal as approved, 2–1', async () => {
   const { castVotes, createOpenProposal } = await loadFixtures('family');
   const scenario = await createOpenProposal(backend, { voterCount: 3 });
   await renderApp({ account: scenario.seeker });
-  await press('tab', /Family/);
-  await press('button', /Rohan/);
+  await pressControl('tab', /Family/);
+  await pressControl('button', /Rohan/);
 
   await castVotes(backend, scenario, ['approve', 'approve', 'decline']);
 
@@ -22,12 +19,12 @@ test('the seeker can send interest after the family declines, and sees a private
   const scenario = await createOpenProposal(backend, { voterCount: 1 });
   await castVotes(backend, scenario, ['decline']);
   await renderApp({ account: scenario.seeker });
-  await press('tab', /Family/);
-  await press('button', /Declined 0–1/);
+  await pressControl('tab', /Family/);
+  await pressControl('button', /Declined 0–1/);
 
-  await press('button', 'Send interest');
+  await pressControl('button', 'Send interest');
   await screen.findByText('Interest sent to Rohan');
-  await press('button', 'View full profile');
+  await pressControl('button', 'View full profile');
 
   expect(await screen.findByText('Family declined 0–1')).toBeOnTheScreen();
 });
@@ -37,11 +34,11 @@ test('proposing without a group creates one and keeps the candidate', async () =
   const candidate = await backend.createMember({ firstName: 'Rohan', gender: 'man' });
   await backend.callOperation(candidate, 'sendInterest', { userId: seeker.userId });
   await renderApp({ account: seeker });
-  await press('tab', /Interests/);
-  await press('button', /Ask family/);
+  await pressControl('tab', /Interests/);
+  await pressControl('button', /Ask family/);
 
   fireEvent.changeText(await screen.findByLabelText('Your note'), 'We met at work');
-  await press('button', 'Ask my family');
+  await pressControl('button', 'Ask my family');
 
   await screen.findByRole('button', { name: 'Invite family' });
   expect(await backend.listDocuments('proposals', { ownerUserId: seeker.userId })).toMatchObject([
@@ -53,10 +50,10 @@ test('the shared message holds the link and the code', async () => {
   const { createFamily } = await loadFixtures('family');
   const { seeker, code } = await createFamily(backend);
   const app = await renderApp({ account: seeker });
-  await press('tab', /Family/);
-  await press('button', 'Invite');
+  await pressControl('tab', /Family/);
+  await pressControl('button', 'Invite');
 
-  await press('button', 'Share invite');
+  await pressControl('button', 'Share invite');
 
   const [{ message }] = app.services.shareService.shareText.mock.lastCall;
   expect(message).toContain(`/invite?code=${code}`);

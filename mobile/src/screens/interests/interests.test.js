@@ -1,14 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+import { pressControl } from '@toran/dev/testing/userActions';
 
 import { createApi } from '../../services/api';
 
 let fixtures;
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function dismissMatchScreen() {
   await screen.findByText('It’s a match');

@@ -1,11 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+import { pressEnabledControl } from '@toran/dev/testing/userActions';
 import { Image } from 'expo-image';
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
 
 beforeEach(async () => {
   const { clearModerationQueues } = await loadFixtures('moderationScenario');
@@ -17,7 +14,7 @@ async function openFirstReview() {
   const applicant = await createApplicant(backend, { firstName: 'Meera' });
   await createApplicant(backend, { firstName: 'Dilini' });
   await renderApp({ account: await backend.createModerator() });
-  await pressControl('button', 'Review next');
+  await pressEnabledControl('button', 'Review next');
   await screen.findByRole('button', { name: 'Enlarge: Selfie', disabled: false });
   return { getRequest: () => backend.getDocument(`verificationRequests/${applicant.requestId}`) };
 }
@@ -27,9 +24,9 @@ test('five taps approve a clean request and open the next', async () => {
 
   for (const name of [/First name is Meera/, /Born 15 June 1997/, /Same face/, /Pose/]) {
     expect(screen.getByRole('button', { name: 'Verify' })).toBeDisabled();
-    await pressControl('checkbox', name);
+    await pressEnabledControl('checkbox', name);
   }
-  await pressControl('button', 'Verify');
+  await pressEnabledControl('button', 'Verify');
 
   expect(await screen.findByRole('checkbox', { name: /First name is Dilini/ })).not.toBeChecked();
   expect((await getRequest()).status).toBe('verified');
@@ -38,10 +35,10 @@ test('five taps approve a clean request and open the next', async () => {
 test('a rejection sends the reason code and the note', async () => {
   const { getRequest } = await openFirstReview();
 
-  await pressControl('button', 'Reject…');
-  await pressControl('radio', 'Wrong pose');
+  await pressEnabledControl('button', 'Reject…');
+  await pressEnabledControl('radio', 'Wrong pose');
   fireEvent.changeText(screen.getByLabelText(/Note to the member/), 'Your hand was out of view.');
-  await pressControl('button', 'Reject request');
+  await pressEnabledControl('button', 'Reject request');
 
   await screen.findByText('First name is Dilini');
   expect(await getRequest()).toMatchObject({
@@ -65,7 +62,7 @@ test('the ID and the selfie are neither cached nor saved on the device', async (
 test('leaving the review releases the lease', async () => {
   const { getRequest } = await openFirstReview();
 
-  await pressControl('button', 'Back');
+  await pressEnabledControl('button', 'Back');
 
   await waitFor(async () =>
     expect(await getRequest()).toMatchObject({ lease: null, recusedModeratorIds: [] })
@@ -78,11 +75,11 @@ test('a moderator suspends the subject of a report', async () => {
   await fileReport(backend, { reporter: await backend.createMember(), target });
   await renderApp({ account: await backend.createModerator() });
 
-  await pressControl('tab', /Reports/);
-  await pressControl('button', /Varun/);
-  await pressControl('button', 'Suspend…');
-  await pressControl('radio', 'Harassment');
-  await pressControl('button', 'Suspend account');
+  await pressEnabledControl('tab', /Reports/);
+  await pressEnabledControl('button', /Varun/);
+  await pressEnabledControl('button', 'Suspend…');
+  await pressEnabledControl('radio', 'Harassment');
+  await pressEnabledControl('button', 'Suspend account');
 
   await screen.findByText('No open reports');
   expect((await backend.getDocument(`users/${target.userId}`)).status).toBe('suspended');

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+import { pressControl, typeText } from '@toran/dev/testing/userActions';
 import { convertProfileToForm, EMPTY_PROFILE_FORM } from '@toran/domain/profileForm';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -12,14 +13,6 @@ jest.mock('expo-image-picker', () =>
 jest.mock('expo-image-manipulator', () =>
   jest.requireActual('@toran/dev/testing/photoMocks').createImageManipulatorMock()
 );
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function fillBasics({ day = '21', month = 'March', year = '1995' } = {}) {
   await typeText('First name', 'Anjali');

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeLocationService } from '@toran/dev/fixtures/createFakeLocationService';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+import { pressButton } from '@toran/dev/testing/userActions';
 
 import { getDevicePosition } from '../../services/places/devicePosition';
 
@@ -10,10 +11,6 @@ const PLACE_NAME = 'Shree Sanatan Mandir';
 // About 25 m and 1 km from the place.
 const AT_PLACE = { lat: 52.6480731, lng: -1.1152419 };
 const ONE_KM_AWAY = { lat: 52.6568632, lng: -1.11508 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openPlaces(locationOptions, { profile } = {}) {
   const account = await backend.createMember(profile);

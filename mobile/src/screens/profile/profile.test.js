@@ -3,12 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeLocationService } from '@toran/dev/fixtures/createFakeLocationService';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+import { pressControl } from '@toran/dev/testing/userActions';
 
 import { createI18n } from '../../services/i18n';
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openEditProfile(overrides, services) {
   const { createPortraitMember } = await loadFixtures('media');

@@ -1,9 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
+import { pressEnabledButton } from '@toran/dev/testing/userActions';
 
 test('acceptance check 9: photos stay blurred until both reveal, and then a match appears', async () => {
   const { introduceMembers, respondToCard } = await loadFixtures('sacredConnect');
@@ -15,10 +12,10 @@ test('acceptance check 9: photos stay blurred until both reveal, and then a matc
   await respondToCard(backend, peer, 'connect');
   await renderApp({ account });
   fireEvent.press(await screen.findByRole('tab', { name: /Places/ }));
-  await pressButton(/Sacred Connect/);
-  await pressButton('Connect');
+  await pressEnabledButton(/Sacred Connect/);
+  await pressEnabledButton('Connect');
 
-  await pressButton('Reveal');
+  await pressEnabledButton('Reveal');
 
   await screen.findByText('You’re ready to reveal');
   expect(screen.getByRole('img', { name: 'Blurred photo' })).toBeOnTheScreen();
@@ -27,6 +24,6 @@ test('acceptance check 9: photos stay blurred until both reveal, and then a matc
   await respondToCard(backend, peer, 'reveal');
 
   expect(await screen.findByRole('img', { name: /Rohan/ })).toBeOnTheScreen();
-  await pressButton('See your match');
+  await pressEnabledButton('See your match');
   expect(await screen.findByText('It’s a match')).toBeOnTheScreen();
 });

@@ -1,13 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, readSignInCode, renderApp } from '@toran/dev/testing/renderApp';
+import { pressControl } from '@toran/dev/testing/userActions';
 
 import { AppError } from '../../services/errors';
 import { createApi } from '../../services/api';
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openSettings({ account, services } = {}) {
   const member = account ?? (await backend.createMember());

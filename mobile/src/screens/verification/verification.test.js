@@ -6,6 +6,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { simulatedCamera } from '@toran/dev/testing/cameraMock';
 import { setAppState } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
+import { pressEnabledButton } from '@toran/dev/testing/userActions';
 import { BackHandler, Linking } from 'react-native';
 
 import { AppError } from '../../services/errors';
@@ -33,28 +34,24 @@ beforeEach(async () => {
   await Promise.all(simulatedCamera.pictureUris.map(uri => writeFile(uri, jpeg)));
 });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function openVerification() {
   const account = await backend.createMember({ verification: 'none' });
   const app = await renderApp({ account });
-  await pressButton(/settings/i);
-  await pressButton('Get verified');
+  await pressEnabledButton(/settings/i);
+  await pressEnabledButton('Get verified');
   await screen.findByText('Two quick photos');
   return { account, app, services: app.services };
 }
 
 async function openCamera() {
-  await pressButton('Get verified');
+  await pressEnabledButton('Get verified');
   fireEvent.press(await screen.findByRole('radio', { name: /Passport/ }));
-  await pressButton('Open camera');
+  await pressEnabledButton('Open camera');
 }
 
 async function takePicture() {
-  await pressButton('Take photo');
-  await pressButton('Use photo');
+  await pressEnabledButton('Take photo');
+  await pressEnabledButton('Use photo');
 }
 
 async function openSendStep() {
@@ -69,8 +66,8 @@ test('a failed upload is retried without a new capture, and the status becomes p
   const { services } = await openSendStep();
   services.fileService.uploadFile.mockRejectedValueOnce(new AppError('UPLOAD_FAILED'));
 
-  await pressButton('Send for review');
-  await pressButton('Try again');
+  await pressEnabledButton('Send for review');
+  await pressEnabledButton('Try again');
 
   expect(await screen.findByText('We’re checking your ID')).toBeOnTheScreen();
   expect(simulatedCamera.pictureUris).toHaveLength(1);
@@ -92,10 +89,10 @@ test('an expired pose needs only a new selfie', async () => {
   const { account, services } = await openSendStep();
   await backend.db.doc(`verificationStates/${account.userId}`).update('pose.expiresAt', 0);
 
-  await pressButton('Send for review');
-  await pressButton('Take a new selfie');
+  await pressEnabledButton('Send for review');
+  await pressEnabledButton('Take a new selfie');
   await takePicture();
-  await pressButton('Send for review');
+  await pressEnabledButton('Send for review');
 
   await screen.findByText('We’re checking your ID');
   const uploadedNames = services.fileService.uploadFile.mock.calls.map(([{ uri }]) =>
@@ -107,10 +104,10 @@ test('an expired pose needs only a new selfie', async () => {
 test('screen capture is blocked, and the picture is kept, only until the flow is discarded', async () => {
   const { screenCaptureGuard, fileService } = (await openVerification()).services;
   await openCamera();
-  await pressButton('Take photo');
+  await pressEnabledButton('Take photo');
   await screen.findByText('Can you read it clearly?');
-  await pressButton('Back');
-  await pressButton('Back');
+  await pressEnabledButton('Back');
+  await pressEnabledButton('Back');
   expect(
     [
       screenCaptureGuard.preventCapture,
@@ -119,7 +116,7 @@ test('screen capture is blocked, and the picture is kept, only until the flow is
     ].map(mock => mock.mock.calls.length)
   ).toEqual([1, 0, 0]);
 
-  await pressButton(/^Discard/);
+  await pressEnabledButton(/^Discard/);
 
   await waitFor(() => expect(screenCaptureGuard.allowCapture).toHaveBeenCalledTimes(1));
   expect(fileService.deleteFile).toHaveBeenCalledWith(path.join(imageDirectory, 'id.jpg'));
@@ -147,7 +144,7 @@ test('a denied camera links to the system settings, and works on return', async 
   await openVerification();
   await openCamera();
 
-  await pressButton('Open phone settings');
+  await pressEnabledButton('Open phone settings');
   simulatedCamera.isGranted = true;
   await setAppState('active');
 
