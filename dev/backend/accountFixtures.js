@@ -3,9 +3,9 @@ import { createMatch } from '@toran/functions/core/matches';
 import { readProfile, writeProfile } from '@toran/functions/core/profileStore';
 import { createRandomId } from '@toran/functions/core/randomId';
 
-export const FIXTURE_PASSWORD = 'marigold-garland';
+const FIXTURE_PASSWORD = 'marigold-garland';
 
-export const DEFAULT_PROFILE = {
+const DEFAULT_PROFILE = {
   firstName: 'Anjali',
   birthDate: '1997-06-15',
   gender: 'woman',

@@ -42,10 +42,7 @@ function calculateBirthDate({ clock }, age) {
  * Creates a member who signs in as `<first name>@toran.test`. `gender` and `seeking` default from
  * `portraitName`; `city` is a key of CITY_ID_BY_NAME; `profile` holds any other profile field.
  */
-export function createSeedMember(
-  backend,
-  { portraitName, age, city = 'Leicester', geoHash, ...profile }
-) {
+function createSeedMember(backend, { portraitName, age, city = 'Leicester', geoHash, ...profile }) {
   const isWoman = portraitName.startsWith('woman');
   return createPortraitMember(backend, portraitName, {
     user: { email: `${profile.firstName.toLowerCase()}@toran.test` },

@@ -13,7 +13,7 @@ export function resetDeviceState() {
 }
 
 /** Calls `listener` on each `eventName`, until the returned function is called. */
-export function subscribeToDevice(eventName, listener) {
+function subscribeToDevice(eventName, listener) {
   deviceEvents.on(eventName, listener);
   return () => deviceEvents.off(eventName, listener);
 }

@@ -6,7 +6,7 @@ export const MAX_READ_BATCH_SIZE = 50;
 /** Badges show "99+" above 99, so unread messages are counted no further than this. */
 export const MAX_UNREAD_COUNT = 100;
 
-export const MESSAGE_PREVIEW_LENGTH = 120;
+const MESSAGE_PREVIEW_LENGTH = 120;
 
 /** Returns the first `MESSAGE_PREVIEW_LENGTH` code points of `body` on one line. */
 export function createMessagePreview(body) {

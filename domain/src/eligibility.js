@@ -9,7 +9,7 @@ export function isProfileListed(profile) {
 }
 
 /** Returns whether each profile's `seeking` includes the other's `gender`. */
-export function isSeekingMutual(profileA, profileB) {
+function isSeekingMutual(profileA, profileB) {
   return profileA.seeking.includes(profileB.gender) && profileB.seeking.includes(profileA.gender);
 }
 

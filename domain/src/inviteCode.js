@@ -3,7 +3,7 @@ import { normalizeDigits } from './text.js';
 // Omits 0, O, 1, I and L, which are confused when a code is read aloud or retyped.
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
-export const MAX_INVITE_INPUT_LENGTH = 2000;
+const MAX_INVITE_INPUT_LENGTH = 2000;
 
 const SYMBOL = `[${INVITE_CODE_ALPHABET}]`;
 const CODE_PATTERN = new RegExp(`^${SYMBOL}{8}$`);

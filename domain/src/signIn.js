@@ -6,7 +6,7 @@ import { MINUTE_MS, SECOND_MS } from './time.js';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const RESEND_DELAY_MS = 30 * SECOND_MS;
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 
 export const emailSchema = z
   .string('invalidEmail')

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { formatPlaceTable } from '@toran/domain/placeTable';
 
-export const DATASET_PATH = 'domain/data/places.json';
+const DATASET_PATH = 'domain/data/places.json';
 export const APP_ASSET_PATH = 'mobile/assets/places/places.tsv';
 
 function writeFileAtomically(filePath, contents) {

@@ -49,7 +49,7 @@ function compareByPriority(queryA, queryB) {
 }
 
 /** Serializes the first page of as many queries as fit in MAX_CACHE_LENGTH, by priority. */
-export function serializeCache(persistedClient) {
+function serializeCache(persistedClient) {
   const queries = [];
   let totalLength = 0;
   for (const query of persistedClient.clientState.queries

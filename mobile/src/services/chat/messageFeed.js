@@ -11,12 +11,12 @@ import {
   startAt,
 } from 'firebase/firestore';
 
-export const FIRST_PAGE_SIZE = 30;
+const FIRST_PAGE_SIZE = 30;
 // Each page is one listener, and Firestore advises at most 100 listeners per client.
 const OLDER_PAGE_SIZE = 100;
 
 /** Returns the message as JSON-safe data, with `sentAt` in epoch milliseconds. */
-function toMessage(snapshot) {
+function parseMessage(snapshot) {
   const data = snapshot.data();
   return { ...data, id: snapshot.id, sentAt: data.sentAt.toMillis() };
 }
@@ -25,7 +25,7 @@ export async function getMessage(db, { conversationId, messageId }) {
   const snapshot = await getDocFromServer(
     doc(db, 'conversations', conversationId, 'messages', messageId)
   );
-  return snapshot.exists() ? toMessage(snapshot) : null;
+  return snapshot.exists() ? parseMessage(snapshot) : null;
 }
 
 /**
@@ -62,8 +62,8 @@ export function createMessageFeed({ db, conversationId, onChange, onError }) {
   }
 
   // An unchanged message keeps its identity, so its row does not render again.
-  function toSharedMessage(snapshot) {
-    const message = replaceEqualDeep(messagesById.get(snapshot.id), toMessage(snapshot));
+  function parseMemoizedMessage(snapshot) {
+    const message = replaceEqualDeep(messagesById.get(snapshot.id), parseMessage(snapshot));
     messagesById.set(snapshot.id, message);
     return message;
   }
@@ -80,7 +80,7 @@ export function createMessageFeed({ db, conversationId, onChange, onError }) {
 
   function listenToRange(range) {
     listen(range.query, ({ docs }) => {
-      const messages = docs.map(toSharedMessage);
+      const messages = docs.map(parseMemoizedMessage);
       range.messages = range.pageSize ? messages.reverse() : messages;
       range.nextCursor = docs.length === range.pageSize ? docs.at(-1) : null;
       emitChange();
