@@ -22,10 +22,11 @@ export function unprojectPoint({ x, y }) {
 
 /** Returns the `{ x, y }` indexes of the tiles that intersect `bounds`, given in world units. */
 export function listTilesInBounds({ left, top, right, bottom }) {
-  const toIndex = value => Math.max(0, Math.min(TILE_COUNT - 1, Math.floor(value * TILE_COUNT)));
+  const getTileIndex = value =>
+    Math.max(0, Math.min(TILE_COUNT - 1, Math.floor(value * TILE_COUNT)));
   const tiles = [];
-  for (let x = toIndex(left); x <= toIndex(right); x += 1) {
-    for (let y = toIndex(top); y <= toIndex(bottom); y += 1) {
+  for (let x = getTileIndex(left); x <= getTileIndex(right); x += 1) {
+    for (let y = getTileIndex(top); y <= getTileIndex(bottom); y += 1) {
       tiles.push({ x, y });
     }
   }

@@ -9,43 +9,43 @@ for (const variant of [VARIANTS.default, VARIANTS.largeText]) {
     await addHikingHistory(backend, member, peer);
     const page = await openApp({ account: member, variant });
     const clickButton = name => page.getByRole('button', { name }).last().click();
-    const capture = name => captureScreen(page, `safety-${name}`, { withDarkMode: true });
+    const captureState = name => captureScreen(page, `safety-${name}`, { withDarkMode: true });
     await openConversation(page, t);
 
     await clickButton(/^More options$/);
-    await capture('menu');
+    await captureState('menu');
     await clickButton(/^Unmatch/);
-    await capture('unmatch');
+    await captureState('unmatch');
     await clickButton('Cancel');
     await clickButton(/^More options$/);
     await clickButton(/^Block/);
-    await capture('block');
+    await captureState('block');
     await clickButton('Cancel');
 
     await clickButton(/^More options$/);
     await clickButton(/^Report/);
     await clickButton('Send report');
     await expect(page.getByText('Choose a reason for your report.')).toBeVisible();
-    await capture('report-invalid');
+    await captureState('report-invalid');
     await page.getByRole('radio', { name: t('reportReason.asking_for_money') }).click();
     await page
       .getByRole('textbox', { name: /Tell us more/ })
       .fill('He asked me to pay a visa fee.');
     await page.getByRole('checkbox', { name: /Block them too/ }).click();
-    await capture('report');
+    await captureState('report');
     await clickButton('Send report');
     await expect(page.getByText('Thank you for telling us')).toBeVisible();
-    await capture('report-sent');
+    await captureState('report-sent');
     await clickButton('Done');
 
     await clickButton(/Settings/i);
     await clickButton('Blocked people');
     await expect(page.getByText(/^Blocked on/)).toBeVisible();
-    await capture('blocked-people');
+    await captureState('blocked-people');
     await clickButton(/Rohan.*Unblock/);
-    await capture('unblock');
+    await captureState('unblock');
     await clickButton(/^Unblock$/);
     await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
-    await capture('blocked-people-empty');
+    await captureState('blocked-people-empty');
   });
 }

@@ -12,7 +12,7 @@ const backend = useTestBackend();
 const { callWithPeer, createMembers } = createDiscoveryFixtures(backend);
 let viewer;
 
-function discover(filters = {}, { account = viewer, cursor } = {}) {
+function getDiscoverPage(filters = {}, { account = viewer, cursor } = {}) {
   return backend.callOperation(account, 'discoverProfiles', {
     filters: { ...DEFAULT_DISCOVER_FILTERS, ...filters },
     cursor,
@@ -49,11 +49,11 @@ test.each(Object.keys(SEPARATIONS))(
   'a member who is %s leaves Discover, My city and Profile Detail',
   async cause => {
     const peer = await backend.createMember();
-    expect((await discover()).items).toHaveLength(1);
+    expect((await getDiscoverPage()).items).toHaveLength(1);
 
     await SEPARATIONS[cause](peer);
 
-    expect((await discover()).items).toEqual([]);
+    expect((await getDiscoverPage()).items).toEqual([]);
     expect((await backend.callOperation(viewer, 'listCityMembers')).items).toEqual([]);
     await expect(callWithPeer('getProfile', viewer, peer)).rejects.toMatchObject({
       code: 'MEMBER_UNAVAILABLE',
@@ -68,7 +68,7 @@ describe('discoverProfiles', () => {
     await backend.createMember({ seeking: ['man'] });
     await backend.matchMembers(viewer, await backend.createMember());
 
-    expect(await discover()).toEqual({ items: [], nextCursor: null });
+    expect(await getDiscoverPage()).toEqual({ items: [], nextCursor: null });
   });
 
   test('sorts by compatibility, then distance', async () => {
@@ -76,13 +76,13 @@ describe('discoverProfiles', () => {
     await backend.createMember({ firstName: 'Far', geoHash: 'dr5re' });
     await backend.createMember({ firstName: 'Near', geoHash: 'gcr5r' });
 
-    expect(getNames(await discover())).toEqual(['Near', 'Far', 'Lower score']);
+    expect(getNames(await getDiscoverPage())).toEqual(['Near', 'Far', 'Lower score']);
   });
 
   test('returns no birth data, geohash or unrounded distance', async () => {
     await backend.createMember({ geoHash: 'gcpvj', birthTime: '04:25', birthPlace: 'Rajkot' });
 
-    const page = await discover();
+    const page = await getDiscoverPage();
 
     expect(JSON.stringify(page)).not.toMatch(/1997-06|04:25|Rajkot|gcpvj/);
     expect(page.items[0].distanceKm).toBe(140);
@@ -90,21 +90,21 @@ describe('discoverProfiles', () => {
 
   test('refills a page whose index records are stale', async () => {
     await createMembers(23);
-    const { items } = await discover();
+    const { items } = await getDiscoverPage();
     await backend.db.doc(`profiles/${items[0].userId}`).delete();
     await backend.db.doc(`profiles/${items[1].userId}`).update({ isPaused: true });
 
-    const firstPage = await discover();
-    const secondPage = await discover({}, { cursor: firstPage.nextCursor });
+    const firstPage = await getDiscoverPage();
+    const secondPage = await getDiscoverPage({}, { cursor: firstPage.nextCursor });
 
     expect([firstPage.items.length, secondPage.items.length]).toEqual([20, 1]);
   });
 
   test('refuses the cursor of another account', async () => {
     const [account] = await createMembers(21);
-    const { nextCursor: cursor } = await discover();
+    const { nextCursor: cursor } = await getDiscoverPage();
 
-    await expect(discover({}, { account, cursor })).rejects.toMatchObject({
+    await expect(getDiscoverPage({}, { account, cursor })).rejects.toMatchObject({
       code: 'INVALID_INPUT',
     });
   });
@@ -112,17 +112,17 @@ describe('discoverProfiles', () => {
   test.each([{ maxDistanceKm: 7 }, { minAge: 17 }, { minAge: 40, maxAge: 30 }])(
     'refuses filters %j',
     async filters => {
-      await expect(discover(filters)).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+      await expect(getDiscoverPage(filters)).rejects.toMatchObject({ code: 'INVALID_INPUT' });
     }
   );
 
   test('gives an unverified account 50 pages per 24 hours', async () => {
     await backend.updateMember(viewer, { verification: 'pending' });
-    for (let pageCount = 0; pageCount < 50; pageCount++) await discover();
+    for (let pageCount = 0; pageCount < 50; pageCount++) await getDiscoverPage();
 
-    await expect(discover()).rejects.toMatchObject({ code: 'BROWSE_LIMIT_REACHED' });
+    await expect(getDiscoverPage()).rejects.toMatchObject({ code: 'BROWSE_LIMIT_REACHED' });
     backend.clock.advanceTime(DAY_MS);
-    expect(await discover()).toEqual({ items: [], nextCursor: null });
+    expect(await getDiscoverPage()).toEqual({ items: [], nextCursor: null });
   });
 });
 
@@ -130,13 +130,13 @@ describe('hidden city', () => {
   test('omits the city and distance from the card', async () => {
     await backend.createMember({ showCity: false });
 
-    expect((await discover()).items).toMatchObject([{ city: null, distanceKm: null }]);
+    expect((await getDiscoverPage()).items).toMatchObject([{ city: null, distanceKm: null }]);
   });
 
   test('is absent from "my city only" and My city', async () => {
     await backend.createMember({ showCity: false });
 
-    expect((await discover({ isMyCityOnly: true })).items).toEqual([]);
+    expect((await getDiscoverPage({ isMyCityOnly: true })).items).toEqual([]);
     expect((await backend.callOperation(viewer, 'listCityMembers')).items).toEqual([]);
   });
 
@@ -145,7 +145,7 @@ describe('hidden city', () => {
     await backend.createMember({ firstName: 'At 3 km', geoHash: 'gcr5r' });
     await backend.createMember({ firstName: 'At 140 km', geoHash: 'gcpvj' });
 
-    expect(getNames(await discover())).toEqual(['At 3 km', 'Hidden at 0 km', 'At 140 km']);
+    expect(getNames(await getDiscoverPage())).toEqual(['At 3 km', 'Hidden at 0 km', 'At 140 km']);
   });
 });
 
@@ -209,13 +209,13 @@ describe('getProfile', () => {
 describe('rebuildIndex', () => {
   test('moves every record to the new bucket count without changing the ranking', async () => {
     await createMembers(5);
-    const expectedIds = (await discover()).items.map(item => item.userId);
+    const expectedIds = (await getDiscoverPage()).items.map(item => item.userId);
 
     const counts = await rebuildIndex(backend.db, 1);
 
     expect(counts).toEqual({ recordCount: 6, removedCount: 6 });
     expect(await backend.listDocuments('discoverShards')).toMatchObject([{ id: 'gc_1_0' }]);
-    expect((await discover()).items.map(item => item.userId)).toEqual(expectedIds);
+    expect((await getDiscoverPage()).items.map(item => item.userId)).toEqual(expectedIds);
   });
 
   test('restores a lost record and removes an orphaned one', async () => {
@@ -226,6 +226,6 @@ describe('rebuildIndex', () => {
       .set({ ...orphan.profile, userId: 'lost', firstName: 'Lost' });
 
     expect(await rebuildIndex(backend.db, 8)).toEqual({ recordCount: 2, removedCount: 1 });
-    expect(getNames(await discover())).toEqual(['Lost']);
+    expect(getNames(await getDiscoverPage())).toEqual(['Lost']);
   });
 });

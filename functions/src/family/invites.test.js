@@ -204,9 +204,9 @@ describe('joining', () => {
 });
 
 describe('guessing', () => {
-  async function guessCodes(guessCount, guess) {
+  async function guessCodes(guessCount, submitGuess) {
     for (let guessIndex = 0; guessIndex < guessCount; guessIndex += 1) {
-      expect(await getErrorCode(guess())).toBe('INVITE_NOT_FOUND');
+      expect(await getErrorCode(submitGuess())).toBe('INVITE_NOT_FOUND');
     }
   }
 
@@ -222,21 +222,21 @@ describe('guessing', () => {
 
   test('deleting the guessing account does not reset the limit of its IP address', async () => {
     const caller = { ipAddress: '192.0.2.2' };
-    const guess = () => callOperation(caller, 'previewFamilyInvite', { code: UNKNOWN_CODE });
+    const submitGuess = () => callOperation(caller, 'previewFamilyInvite', { code: UNKNOWN_CODE });
     const relative = { ...(await backend.createRelative()), ...caller };
-    await guessCodes(29, guess);
+    await guessCodes(29, submitGuess);
     await guessCodes(1, () => joinFamily(backend, relative, { code: UNKNOWN_CODE }));
 
     await backend.lifecycle.deleteAccountData(backend.context, relative);
 
-    expect(await getErrorCode(guess())).toBe('INVITE_THROTTLED');
+    expect(await getErrorCode(submitGuess())).toBe('INVITE_THROTTLED');
   });
 
   test('after 30 unknown codes an IP address is refused', async () => {
-    const guess = () =>
+    const submitGuess = () =>
       callOperation({ ipAddress: '192.0.2.1' }, 'previewFamilyInvite', { code: UNKNOWN_CODE });
-    await guessCodes(30, guess);
+    await guessCodes(30, submitGuess);
 
-    expect(await getErrorCode(guess())).toBe('INVITE_THROTTLED');
+    expect(await getErrorCode(submitGuess())).toBe('INVITE_THROTTLED');
   });
 });

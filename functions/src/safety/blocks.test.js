@@ -170,7 +170,7 @@ async function observeSeparation(operationName, idPrefix) {
   ]);
   await callOnMember(member, operationName, peer);
 
-  const observe = (name, input) =>
+  const getResponse = (name, input) =>
     backend.callOperation(peer, name, input).catch(({ code, details }) => ({ code, details }));
   const observations = {
     exportedData: await backend.lifecycle.exportAccountData(backend.context, peer),
@@ -178,13 +178,13 @@ async function observeSeparation(operationName, idPrefix) {
     inboxTypes: (await backend.listDocuments('inboxItems', { recipientId: peer.userId }))
       .map(item => item.type)
       .sort(),
-    summaries: await observe('getMemberSummaries', { userIds: [member.userId] }),
-    profile: await observe('getProfile', { userId: member.userId }),
-    interest: await observe('sendInterest', { userId: member.userId }),
-    readReceipt: await observe('markMessagesRead', { conversationId, messageIds }),
-    unmatch: await observe('unmatchMember', { userId: member.userId }),
-    block: await observe('blockMember', { userId: member.userId }),
-    blockedList: await observe('listBlockedMembers'),
+    summaries: await getResponse('getMemberSummaries', { userIds: [member.userId] }),
+    profile: await getResponse('getProfile', { userId: member.userId }),
+    interest: await getResponse('sendInterest', { userId: member.userId }),
+    readReceipt: await getResponse('markMessagesRead', { conversationId, messageIds }),
+    unmatch: await getResponse('unmatchMember', { userId: member.userId }),
+    block: await getResponse('blockMember', { userId: member.userId }),
+    blockedList: await getResponse('listBlockedMembers'),
   };
   return JSON.stringify(observations, null, 2)
     .replaceAll(idPrefix, '')

@@ -45,7 +45,7 @@ export function createCallService({ db, functions, createMedia, audio, VideoView
       return;
     }
     const { id: callId, conversationId, callerId: peerId, kind } = call;
-    createSession({ callId, conversationId, peerId, kind, isOutgoing: false }).ring(
+    createSession({ callId, conversationId, peerId, kind, isOutgoing: false }).startIncomingCall(
       lease.remainingMs
     );
   }
@@ -84,12 +84,12 @@ export function createCallService({ db, functions, createMedia, audio, VideoView
         peerId,
         kind,
         isOutgoing: true,
-      }).dial();
+      }).startOutgoingCall();
     },
 
     accept: () => session.accept(),
     hangUp: () => session.hangUp(),
-    mute: isMuted => session.mute(isMuted),
+    setMuted: isMuted => session.setMuted(isMuted),
     setCamera: isCameraOn => session.setCamera(isCameraOn),
     flipCamera: () => session.flipCamera(),
     setSpeaker: isSpeakerOn => session.setSpeaker(isSpeakerOn),

@@ -81,7 +81,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
     endCall(CALL_PHASE.FAILED, error);
   }
 
-  function awaitConnection(phase) {
+  function startConnectionTimeout(phase) {
     updateState({ phase });
     setPhaseTimeout(() => failCall(new AppError('CALL_CONNECTION_LOST')), CONNECTION_TIMEOUT_MS);
   }
@@ -91,7 +91,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
       clearTimeout(phaseTimer);
       updateState({ phase: CALL_PHASE.CONNECTED, connectedAt: state.connectedAt ?? Date.now() });
     } else if (state.phase === CALL_PHASE.CONNECTED) {
-      awaitConnection(CALL_PHASE.RECONNECTING);
+      startConnectionTimeout(CALL_PHASE.RECONNECTING);
     }
   }
 
@@ -117,7 +117,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
   function connectMedia() {
     if (isActive || !isCallLive(state)) return;
     isActive = true;
-    awaitConnection(CALL_PHASE.CONNECTING);
+    startConnectionTimeout(CALL_PHASE.CONNECTING);
     audio.stopRingback();
     media.connect({ iceServers, isOfferer: isOutgoing });
     publishSignal();
@@ -141,7 +141,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
     }
   }
 
-  async function mute(isMuted) {
+  async function setMuted(isMuted) {
     const isAvailable = await media.setMicrophone(!isMuted);
     updateState(
       isMuted ? { isMuted } : { isMuted: !isAvailable, isMicrophoneDenied: !isAvailable }
@@ -159,7 +159,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
 
   /** Asks for the devices before the server, so that a permission prompt uses no ring time. */
   async function openDevices() {
-    await mute(false);
+    await setMuted(false);
     if (kind === 'video') await setCamera(true);
     if (isCallLive(state)) audio.start({ kind, isOutgoing });
   }
@@ -171,7 +171,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
   }
 
   return {
-    mute,
+    setMuted,
     setCamera,
     flipCamera: () => setCamera(true, !state.isFrontCamera),
 
@@ -180,7 +180,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
       updateState({ isSpeakerOn });
     },
 
-    async dial() {
+    async startOutgoingCall() {
       onChange(state);
       await openDevices();
       if (!isCallLive(state)) return;
@@ -199,7 +199,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
       cleanupFunctions.push(signaling.subscribeToCall(callId, handleCallDocument));
     },
 
-    ring(remainingMs) {
+    startIncomingCall(remainingMs) {
       onChange(state);
       audio.startRingtone();
       setPhaseTimeout(() => endCall(CALL_PHASE.MISSED), remainingMs);

@@ -43,7 +43,7 @@ function createTestSession(signalingOverrides) {
 
 async function createConnectedSession() {
   const harness = createTestSession();
-  await harness.session.dial();
+  await harness.session.startOutgoingCall();
   harness.answerCall();
   harness.setConnected(true);
   return harness;
@@ -54,7 +54,7 @@ test.each([
   [45_000, 'missed'],
 ])('after %i ms without an answer the call is %s', async (elapsedMs, expectedPhase) => {
   const harness = createTestSession();
-  await harness.session.dial();
+  await harness.session.startOutgoingCall();
 
   jest.advanceTimersByTime(elapsedMs);
 
@@ -86,7 +86,7 @@ test('a hang-up while the call is being created ends it once it exists', async (
   const harness = createTestSession({
     startCall: () => new Promise(resolve => (resolveStart = resolve)),
   });
-  const dialing = harness.session.dial();
+  const dialing = harness.session.startOutgoingCall();
   await jest.advanceTimersByTimeAsync(0);
   harness.session.hangUp();
   harness.signaling.endCall.mockClear();

@@ -11,7 +11,7 @@ import {
 
 import { subscribeToQuery } from '../subscriptions';
 
-function toListRow({ id, status, lastMessage, lastMessageAt, recentMessages, unreadCounts }) {
+function createListRow({ id, status, lastMessage, lastMessageAt, recentMessages, unreadCounts }) {
   return { id, status, lastMessage, lastMessageAt, recentMessages, unreadCounts };
 }
 
@@ -22,7 +22,7 @@ export function subscribeToConversations(db, { userId, rowCount }, onData, onErr
     orderBy('lastMessageAt', 'desc'),
     limit(rowCount)
   );
-  return subscribeToQuery(listQuery, rows => onData(rows.map(toListRow)), onError);
+  return subscribeToQuery(listQuery, rows => onData(rows.map(createListRow)), onError);
 }
 
 /** The total has its own query, because an unread conversation can be beyond the first page. */

@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 
-function toPendingMessage({ id, body, replyToId, createdAt, status }, userId) {
+function createPendingMessage({ id, body, replyToId, createdAt, status }, userId) {
   return { id, kind: 'text', senderId: userId, body, replyToId, sentAt: createdAt, status };
 }
 
@@ -15,7 +15,7 @@ export function mergeMessages({ history, outboxEntries, userId }) {
   const historyIds = new Set(history.map(message => message.id));
   const pendingMessages = outboxEntries
     .filter(entry => !historyIds.has(entry.id))
-    .map(entry => toPendingMessage(entry, userId));
+    .map(entry => createPendingMessage(entry, userId));
   return [...history, ...pendingMessages];
 }
 
