@@ -44,7 +44,7 @@ function LiveControls({ call: { isMuted, isCameraOn, isSpeakerOn } }) {
         label={t('calls.controls.mute')}
         variant={isMuted ? 'selected' : 'neutral'}
         isChecked={isMuted}
-        onPress={() => callService.setMuted(!isMuted)}
+        onPress={() => callService.mute(!isMuted)}
       />
       <CallControl
         icon={isCameraOn ? 'videocam' : 'videocam-off'}

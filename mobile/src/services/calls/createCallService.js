@@ -89,7 +89,7 @@ export function createCallService({ db, functions, createMedia, audio, VideoView
 
     accept: () => session.accept(),
     hangUp: () => session.hangUp(),
-    setMuted: isMuted => session.setMuted(isMuted),
+    mute: isMuted => session.mute(isMuted),
     setCamera: isCameraOn => session.setCamera(isCameraOn),
     flipCamera: () => session.flipCamera(),
     setSpeaker: isSpeakerOn => session.setSpeaker(isSpeakerOn),

@@ -141,7 +141,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
     }
   }
 
-  async function setMuted(isMuted) {
+  async function mute(isMuted) {
     const isAvailable = await media.setMicrophone(!isMuted);
     updateState(
       isMuted ? { isMuted } : { isMuted: !isAvailable, isMicrophoneDenied: !isAvailable }
@@ -159,7 +159,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
 
   /** Asks for the devices before the server, so that a permission prompt uses no ring time. */
   async function openDevices() {
-    await setMuted(false);
+    await mute(false);
     if (kind === 'video') await setCamera(true);
     if (isCallLive(state)) audio.start({ kind, isOutgoing });
   }
@@ -171,7 +171,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
   }
 
   return {
-    setMuted,
+    mute,
     setCamera,
     flipCamera: () => setCamera(true, !state.isFrontCamera),
 
