@@ -55,11 +55,13 @@ export function createBackend({
 
     /** Returns the documents of a collection whose fields equal `filters`, each with its `id`. */
     async listDocuments(path, filters = {}) {
-      const query = Object.entries(filters).reduce(
-        (result, [field, value]) => result.where(field, '==', value),
-        db.collection(path)
-      );
-      return (await query.get()).docs.map(snapshot => ({ id: snapshot.id, ...snapshot.data() }));
+      // Filtered here, because a compound query would count as needing an index.
+      const { docs } = await db.collection(path).get();
+      return docs
+        .filter(snapshot =>
+          Object.entries(filters).every(([field, value]) => snapshot.get(field) === value)
+        )
+        .map(snapshot => ({ id: snapshot.id, ...snapshot.data() }));
     },
 
     closeBackend: () => deleteApp(app),

@@ -1,5 +1,6 @@
 import { afterAll, afterEach } from 'vitest';
 
+import { assertIndexesDeclared } from '../testing/indexCoverage.js';
 import { createBackend } from './createBackend.js';
 
 /** Returns an isolated backend for one Vitest file. The clock is reset after each test. */
@@ -9,6 +10,9 @@ export function useTestBackend(options) {
     backend.clock.resetTime();
     backend.mailer.isFailing = false;
   });
-  afterAll(() => backend.closeBackend());
+  afterAll(async () => {
+    await backend.closeBackend();
+    await assertIndexesDeclared(backend.projectId);
+  });
   return backend;
 }
