@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { createStyles } from '../styles/createStyles';
 import { useTheme } from '../styles/ThemeProvider';
 import { Icon } from './Icon';
@@ -38,6 +39,8 @@ export function Button({
   const styles = useStyles();
   const { background, foreground, border = 'transparent' } = VARIANTS[variant];
   const { textVariant, iconSize } = SIZES[size];
+  // In a compact layout the label often wraps, which would strand the icon at the pill's edge.
+  const isIconShown = !useIsCompactLayout() || size === 'small';
   const colorStyle = { backgroundColor: colors[background], borderColor: colors[border] };
 
   return (
@@ -50,7 +53,9 @@ export function Button({
     >
       <View style={[styles.pill, styles[size], colorStyle, disabled && styles.disabled]}>
         {isLoading && <Spinner color={foreground} aria-hidden />}
-        {!isLoading && icon && <Icon name={icon} size={iconSize} color={foreground} />}
+        {!isLoading && icon && isIconShown && (
+          <Icon name={icon} size={iconSize} color={foreground} />
+        )}
         <Text variant={textVariant} color={foreground} align="center" style={styles.label}>
           {label}
         </Text>

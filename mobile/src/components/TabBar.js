@@ -4,7 +4,9 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { createStyles } from '../styles/createStyles';
+import { isWideScript } from '../styles/getFontStyle';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -15,6 +17,7 @@ function TabButton({ options, isSelected, onPress }) {
   const styles = useStyles();
   const { title: label, tabBarIconName, tabBarBadge: badgeCount } = options;
   const color = isSelected ? 'primary' : 'textSecondary';
+  const isLabelFixed = useIsCompactLayout() && isWideScript(label);
 
   return (
     <PressableScale
@@ -30,7 +33,7 @@ function TabButton({ options, isSelected, onPress }) {
         <CountBadge count={badgeCount} style={styles.badge} />
       </View>
       <Text
-        variant="micro"
+        variant={isLabelFixed ? 'microFixed' : 'micro'}
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit

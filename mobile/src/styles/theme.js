@@ -140,6 +140,7 @@ export const TYPOGRAPHY = {
   captionStrong: { ...BODY_STRONG, fontSize: 13, lineHeight: 18 },
   // For tab labels and badges, whose space does not grow with the text.
   micro: { ...BODY_STRONG, fontSize: 12, lineHeight: 16, maxFontScale: 1.15 },
+  microFixed: { ...BODY_STRONG, fontSize: 11, lineHeight: 16, maxFontScale: 1 },
   wordmark: { ...HEADING_BOLD, fontSize: 28, lineHeight: 36, maxFontScale: 1 },
   headerTitle: { ...HEADING, fontSize: 18, lineHeight: 23, maxFontScale: 1.5 },
   segment: { ...BODY_STRONG, fontSize: 15, lineHeight: 19, maxFontScale: 1.4 },

@@ -33,6 +33,13 @@ describe.each(['light', 'dark'])('the %s theme', scheme => {
   });
 });
 
+test.each([
+  ['ગુજરાતી', 30],
+  ['தமிழ்', 24],
+])('a display heading in %s has font size %i', (text, expectedFontSize) => {
+  expect(getFontStyle('display', text).fontSize).toBe(expectedFontSize);
+});
+
 test('Latin text uses the bundled font', () => {
   expect(getFontStyle('body', 'Anjali')).toEqual({
     fontFamily: 'DMSans_400Regular',

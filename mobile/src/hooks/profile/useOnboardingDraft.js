@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { EMPTY_PROFILE_FORM } from '@toran/domain/profileForm';
 import { useCallback } from 'react';
 
+import { useSession } from '../../contexts/SessionContext';
 import { useAccountStorage } from '../useAccountStorage';
 import { useIsScreenFocused } from '../useIsScreenFocused';
 
@@ -11,6 +12,8 @@ const QUERY_KEY = [STORAGE_KEY];
 /** Queries the `{ stepIndex, values }` of an unfinished onboarding, which is saved on every change. */
 export function useOnboardingDraft() {
   const storage = useAccountStorage();
+  // A relative who becomes a member has already given a name.
+  const { firstName = '' } = useSession().user;
   const queryClient = useQueryClient();
 
   const query = useQuery({
@@ -19,7 +22,7 @@ export function useOnboardingDraft() {
       const saved = JSON.parse(await storage.getItem(STORAGE_KEY));
       return {
         stepIndex: saved?.stepIndex ?? 0,
-        values: { ...EMPTY_PROFILE_FORM, ...saved?.values },
+        values: { ...EMPTY_PROFILE_FORM, firstName, ...saved?.values },
       };
     },
     staleTime: Infinity,

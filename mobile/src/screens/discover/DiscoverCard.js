@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { CompatibilityRing } from '../../components/CompatibilityRing';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 import { MemberName } from './MemberName';
 import { MemberPhotoCard } from './MemberPhotoCard';
@@ -14,8 +14,6 @@ import { formatLocation } from './memberText';
 const HEIGHT_PER_WINDOW_WIDTH = 1.16;
 // Leaves the top of the next card in view on a short screen.
 const MAX_WINDOW_HEIGHT_SHARE = 0.62;
-// Below this scaled window width, the name needs the whole row and compatibility becomes a tag.
-const MIN_WIDTH_FOR_RING = 330;
 
 export function useDiscoverCardHeight() {
   const { width, height } = useWindowDimensions();
@@ -26,7 +24,7 @@ export const DiscoverCard = memo(function DiscoverCard({ member }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const location = formatLocation(t, member);
-  const hasRing = useScaledWindowWidth() >= MIN_WIDTH_FOR_RING;
+  const hasRing = !useIsCompactLayout();
   const percent = member.compatibility;
 
   return (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
 import { Garland } from '../../components/Garland';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -11,6 +12,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
 import { useMemberProfile } from '../../hooks/discover/useMemberProfile';
+import { useFamilyMarker } from '../../hooks/family/useFamilyMarker';
 import { useMarkMatchSeen } from '../../hooks/interests/useMatches';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { createStyles } from '../../styles/createStyles';
@@ -21,6 +23,7 @@ import { MatchPortraits, useStepProgress } from './MatchPortraits';
 function MatchAnnouncement({ peer }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasFamilyMarker = Boolean(useFamilyMarker(peer.userId));
   const isHello = peer.relationship.contactKind !== 'interest';
   return (
     <>
@@ -31,9 +34,12 @@ function MatchAnnouncement({ peer }) {
       <Text align="center" color="textSecondary">
         {t('match.message', { name: peer.firstName })}
       </Text>
-      <View style={styles.marker}>
-        <FamilyMarker userId={peer.userId} variant="onDark" />
-      </View>
+      {hasFamilyMarker && (
+        <View style={styles.marker}>
+          <FamilyMarker userId={peer.userId} variant="onDark" />
+          <Footnote icon="lock-closed-outline" align="center" text={t('match.markerPrivacy')} />
+        </View>
+      )}
     </>
   );
 }
@@ -76,6 +82,6 @@ export function MatchScreen({ navigation, route }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   announcement: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  marker: { flexDirection: 'row', justifyContent: 'center', marginTop: spacing.sm },
+  marker: { alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
   actions: { gap: spacing.md },
 }));

@@ -53,11 +53,11 @@ export function ReceivedCard({ member, style }) {
         <Text variant="caption" align="center">
           {formatTimeLeft(member.expiresAt)}
         </Text>
-        <FamilyMarker userId={userId} variant="compact" />
         <View style={styles.answers}>
           <DeclineButton member={member} isCompact />
           <RelationshipButton member={member} isCompact style={styles.accept} />
         </View>
+        <FamilyMarker userId={userId} variant="compact" />
         {relationship.canPropose && (
           <Button
             variant="text"

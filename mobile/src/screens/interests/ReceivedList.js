@@ -2,14 +2,11 @@ import { PagedList } from '../../components/PagedList';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { useInterestList } from '../../hooks/interests/useInterests';
-import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 import { useTheme } from '../../styles/ThemeProvider';
 import { InterestsEmptyState } from './InterestsEmptyState';
 import { RECEIVED_PHOTO_HEIGHT, ReceivedCard } from './ReceivedCard';
-
-// Below this scaled window width, two cards cannot hold their buttons.
-const MIN_TWO_COLUMN_WIDTH = 330;
 
 function ReceivedSkeleton() {
   const styles = useStyles();
@@ -30,7 +27,7 @@ function ReceivedSkeleton() {
 
 export function ReceivedList() {
   const styles = useStyles();
-  const columnCount = useScaledWindowWidth() >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  const columnCount = useIsCompactLayout() ? 1 : 2;
   const columnStyles = columnCount === 2 ? [styles.leftCard, styles.rightCard] : [];
 
   return (

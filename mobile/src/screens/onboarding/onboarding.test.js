@@ -163,3 +163,12 @@ test('only the camera is offered when photo access is denied', async () => {
   expect(await screen.findByText(/Photo access is off/)).toBeOnTheScreen();
   expect(screen.queryByText('Choose from my photos')).toBeNull();
 });
+
+test('a relative who becomes a member starts with the name they already gave', async () => {
+  await renderApp({ account: await backend.createRelative({ firstName: 'Nirav' }) });
+
+  await pressControl('tab', 'Settings');
+  await pressControl('button', /Become a member/);
+
+  expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Nirav');
+});

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { useSession } from '../../contexts/SessionContext';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { createStyles } from '../../styles/createStyles';
 
@@ -50,11 +51,12 @@ export function AccountSummary({ isMember }) {
   const styles = useStyles();
   const { user, profile, audience } = useSession();
   const { photo, name } = useOwnAvatar();
+  const isCompact = useIsCompactLayout();
 
   return (
-    <View style={styles.summary}>
+    <View style={isCompact ? styles.column : styles.row}>
       <ArchPhoto photo={photo} name={name} width={78} height={100} />
-      <View style={styles.details}>
+      <View style={!isCompact && styles.details}>
         {isMember ? (
           <MemberSummary profile={profile} />
         ) : (
@@ -69,7 +71,8 @@ export function AccountSummary({ isMember }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));
