@@ -1,5 +1,6 @@
 import { createDiscoveryFixtures } from '../../dev/fixtures/discovery.js';
 import { createPortraitMember } from '../../dev/fixtures/media.js';
+import { captureQueryStates } from '../support/captureQueryStates.js';
 import {
   captureScreen,
   expect,
@@ -95,6 +96,10 @@ for (const variant of MAIN_VARIANTS) {
     await captureWhenVisible(page, t('myCity.peopleCaption'), 'discover-my-city');
     await clickButton(page, t('common.back'));
 
+    await clickButton(page, t('common.inbox'));
+    await captureWhenVisible(page, t('notifications.new'), 'inbox-unread');
+    await clickButton(page, t('common.back'));
+
     await page.getByRole('tab', { name: t('tabs.interests') }).click();
     await captureWhenVisible(page, t('interests.accept'), 'interests-received');
     await clickButton(page, t('interests.accept'));
@@ -112,11 +117,6 @@ test('Discover states', async ({ backend, openApp }) => {
   await filterByOwnCity(page);
   await captureWhenVisible(page, 'Rohan', 'discover-unverified');
 
-  let releaseResponse;
-  const releasePromise = new Promise(resolve => {
-    releaseResponse = resolve;
-  });
-  await page.route('**/discover', route => releasePromise.then(() => route.abort()));
   await clickButton(page, 'Filters');
   const thumb = page.getByRole('slider', { name: 'Oldest age' });
   await thumb.hover();
@@ -124,13 +124,10 @@ test('Discover states', async ({ backend, openApp }) => {
   await page.mouse.move(20, (await thumb.boundingBox()).y + 22, { steps: 10 });
   await page.mouse.up();
   await expect(thumb).toHaveAttribute('aria-valuenow', '18');
-  await clickButton(page, 'Show people');
-  await captureScreen(page, 'discover-loading');
-
-  releaseResponse();
-  await captureWhenVisible(page, 'Try again', 'discover-error');
-  await page.unroute('**/discover');
-  await clickButton(page, 'Try again');
+  await captureQueryStates(page, 'discover', {
+    operationName: 'discoverProfiles',
+    openScreen: () => clickButton(page, 'Show people'),
+  });
   await captureWhenVisible(page, 'No one matches these filters yet', 'discover-empty');
   await page.context().setOffline(true);
   await captureWhenVisible(page, 'You’re offline', 'discover-offline');
@@ -143,7 +140,10 @@ test('Profile Detail states', async ({ backend, openApp }) => {
   const page = await openApp({ account });
   await filterByOwnCity(page);
 
-  await clickButton(page, /^Rohan/);
+  await captureQueryStates(page, 'discover-profile', {
+    operationName: 'getProfile',
+    openScreen: () => clickButton(page, /^Rohan/),
+  });
   await clickButton(page, 'Send interest');
   await captureWhenVisible(page, 'Waiting for Rohan', 'discover-profile-sent');
   await clickButton(page, 'Open photo 1');
@@ -173,7 +173,10 @@ test('sent interests', async ({ backend, openApp }) => {
   await backend.db.doc(`interests/${account.userId}_${peers[3].userId}`).update({ expiresAt: 0 });
   const page = await openApp({ account });
 
-  await page.getByRole('tab', { name: 'Interests' }).click();
+  await captureQueryStates(page, 'interests', {
+    operationName: 'listInterests',
+    openScreen: () => page.getByRole('tab', { name: 'Interests' }).click(),
+  });
   await captureWhenVisible(page, 'No interests waiting', 'interests-empty');
   await page.getByRole('tab', { name: 'Sent' }).click();
   await captureWhenVisible(page, 'Not this time', 'interests-sent', { withDarkMode: true });

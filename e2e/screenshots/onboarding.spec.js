@@ -27,7 +27,8 @@ for (const variant of MAIN_VARIANTS) {
 }
 
 test('onboarding step 1 states', async ({ backend, openApp }) => {
-  const page = await openApp({ account: await backend.createAccount() });
+  const account = await backend.createAccount();
+  const page = await openApp({ account, query: { location: 'denied' } });
   const onboarding = createOnboardingDriver(page);
 
   await onboarding.clickControl('button', 'onboarding.menu.label');
@@ -38,6 +39,8 @@ test('onboarding step 1 states', async ({ backend, openApp }) => {
 
   await onboarding.clickControl('button', 'profileForm.city.label');
   await captureScreen(page, 'onboarding-state-city');
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await captureScreen(page, 'onboarding-state-location-denied');
   await page.getByPlaceholder('Search for a city').fill('lon');
   await expect(page.getByText('Ontario, Canada')).toBeVisible();
   await captureScreen(page, 'onboarding-state-city-results');

@@ -10,6 +10,14 @@ export function createOnboardingDriver(page, variant) {
   const fillField = (key, text) =>
     page.getByRole('textbox', { name: t(key), exact: true }).fill(text);
 
+  // Some languages give the same answer label to several questions.
+  function chooseAnswer(questionKey, answerKey) {
+    return page
+      .getByRole('radiogroup', { name: t(`${questionKey}.label`), exact: true })
+      .getByRole('radio', { name: t(`${questionKey}.${answerKey}`), exact: true })
+      .click();
+  }
+
   async function chooseCity(labelKey, query, cityName) {
     await clickControl('button', labelKey);
     await page.getByPlaceholder(t('cities.search')).fill(query);
@@ -59,8 +67,8 @@ export function createOnboardingDriver(page, variant) {
 
     async fillLifestyle() {
       await clickControl('radio', 'profile.diet.vegetarian');
-      await clickControl('radio', 'profileForm.drinks.no');
-      await clickControl('radio', 'profileForm.smokes.false');
+      await chooseAnswer('profileForm.drinks', 'no');
+      await chooseAnswer('profileForm.smokes', 'false');
       await clickControl('checkbox', 'profile.tag.seva');
       await clickControl('checkbox', 'profile.tag.hiking');
     },
