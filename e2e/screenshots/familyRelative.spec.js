@@ -1,13 +1,9 @@
 import { DAY_MS } from '@toran/domain/time';
 
 import { backdateInvite, createFamily } from '../../dev/fixtures/family.js';
-import {
-  createFamilyScenario,
-  createSeeker,
-  pressButton,
-  waitForText,
-} from '../support/familyScenario.js';
+import { createFamilyScenario, createSeeker } from '../support/familyScenario.js';
 import { captureScreen, getTranslator, test, VARIANTS } from '../support/index.js';
+import { pressButton, waitForText } from '../support/pageActions.js';
 
 for (const variant of [VARIANTS.default, VARIANTS.largeText, VARIANTS.gujarati, VARIANTS.tamil]) {
   test(`relative's main screens (${variant.name})`, async ({ backend, openApp }) => {
@@ -80,6 +76,26 @@ test('joining while signed out', async ({ backend, openApp }) => {
   await page.goto(invite.url);
   await captureScreen(page, 'family-invite-page');
 });
+
+for (const variant of [VARIANTS.gujarati, VARIANTS.tamil]) {
+  test(`the invite page's language carries into the app (${variant.name})`, async ({
+    backend,
+    openApp,
+  }) => {
+    const { seeker, groupId } = await createFamily(backend);
+    const { invite } = await backend.callOperation(seeker, 'getFamilyInvite', { groupId });
+    const page = await openApp();
+
+    await page.goto(invite.url);
+    await page.locator(`a[lang=${variant.languageCode}]`).click();
+    await page.locator(`html[lang=${variant.languageCode}]`).waitFor();
+    await captureScreen(page, `family-invite-page.${variant.name}`);
+
+    await page.locator('a.button').first().click();
+    await waitForText(page, getTranslator(variant)('family.join.signInMessage'));
+    await captureScreen(page, `family-join-sign-in.${variant.name}`);
+  });
+}
 
 test('joining after sign-in', async ({ backend, openApp }) => {
   const { code } = await createFamily(backend, { seeker: await createSeeker(backend) });

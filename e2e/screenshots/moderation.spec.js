@@ -5,16 +5,13 @@ import {
   createModerationScenario,
 } from '../../dev/fixtures/moderationScenario.js';
 import { rejectRequest } from '../../dev/fixtures/verification.js';
+import { captureQueryStates } from '../support/captureQueryStates.js';
 import { captureScreen, expect, getTranslator, test, VARIANTS } from '../support/index.js';
+import { pressButton, waitForText } from '../support/pageActions.js';
 
 const DARK = { withDarkMode: true };
 
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-async function expectText(page, text) {
-  await expect(page.getByText(text).last()).toBeVisible();
-}
 
 async function createScenario(backend) {
   await clearModerationQueues(backend);
@@ -38,7 +35,7 @@ test('identity review', async ({ backend, openApp }) => {
     account: moderator,
     beforeLoad: blankPage => blankPage.clock.install(),
   });
-  await expectText(page, 'In review');
+  await waitForText(page, 'In review');
   await captureScreen(page, 'moderation-identity', DARK);
 
   const claimRoute = new Promise(resolve => {
@@ -47,7 +44,7 @@ test('identity review', async ({ backend, openApp }) => {
   await pressButton(page, /Dilini/);
   await captureScreen(page, 'moderation-review-loading');
   await (await claimRoute).continue();
-  await expectText(page, 'A colleague is reviewing this request.');
+  await waitForText(page, 'A colleague is reviewing this request.');
   await captureScreen(page, 'moderation-review-taken');
 
   await pressButton(page, 'Review next');
@@ -64,20 +61,20 @@ test('identity review', async ({ backend, openApp }) => {
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Verify');
-  await expectText(page, 'First name is Manpreet');
+  await waitForText(page, 'First name is Manpreet');
   await pressButton(page, 'Reject…');
   await page.getByRole('radio', { name: 'Under 18' }).click();
   await captureScreen(page, 'moderation-review-reject');
   await pressButton(page, 'Close');
 
   await page.clock.fastForward('10:00');
-  await expectText(page, 'Your 10 minutes are up');
+  await waitForText(page, 'Your 10 minutes are up');
   await captureScreen(page, 'moderation-review-expired');
 
   await clearModerationQueues(backend);
   await pressButton(page, 'Open it again');
   await pressButton(page, 'Review next');
-  await expectText(page, 'All done');
+  await waitForText(page, 'All done');
   await captureScreen(page, 'moderation-review-done');
 });
 
@@ -86,21 +83,21 @@ test('photos, reports, members and audit log', async ({ backend, openApp }) => {
   const page = await openApp({ account: moderator });
 
   await pressButton(page, /New photos/);
-  await expectText(page, 'Already approved');
+  await waitForText(page, 'Already approved');
   await captureScreen(page, 'moderation-photos');
   await pressButton(page, 'Remove…');
   await captureScreen(page, 'moderation-photos-remove');
   await pressButton(page, 'Close');
   await pressButton(page, 'Approve');
-  await expectText(page, 'No photos to check');
+  await waitForText(page, 'No photos to check');
   await captureScreen(page, 'moderation-photos-empty');
   await pressButton(page, 'Back');
 
   await openTab(page, 'Reports');
-  await expectText(page, /Asking for money/);
+  await waitForText(page, /Asking for money/);
   await captureScreen(page, 'moderation-reports');
   await pressButton(page, /Varun/);
-  await expectText(page, 'Recent messages');
+  await waitForText(page, 'Recent messages');
   await captureScreen(page, 'moderation-report', DARK);
   await page.getByText('Never tell anyone').scrollIntoViewIfNeeded();
   await pressButton(page, 'Dismiss…');
@@ -111,16 +108,16 @@ test('photos, reports, members and audit log', async ({ backend, openApp }) => {
   await captureScreen(page, 'moderation-report-suspend');
   await pressButton(page, 'Suspend account');
   await page.getByText('Resolved', { exact: true }).click();
-  await expectText(page, 'Actioned');
+  await waitForText(page, 'Actioned');
   await captureScreen(page, 'moderation-reports-resolved');
 
   await openTab(page, 'Members');
   await captureScreen(page, 'moderation-members');
   await searchMembers(page, varun.email);
-  await expectText(page, varun.email);
+  await waitForText(page, varun.email);
   await captureScreen(page, 'moderation-members-results');
   await pressButton(page, /Varun/);
-  await expectText(page, 'Reinstate…');
+  await waitForText(page, 'Reinstate…');
   await captureScreen(page, 'moderation-account', DARK);
   await pressButton(page, 'Reinstate…');
   await captureScreen(page, 'moderation-account-reinstate');
@@ -129,7 +126,7 @@ test('photos, reports, members and audit log', async ({ backend, openApp }) => {
   await captureScreen(page, 'moderation-account-revoke');
   await pressButton(page, 'Close');
   await pressButton(page, 'Moderation history');
-  await expectText(page, 'Acted on a report');
+  await waitForText(page, 'Acted on a report');
   await captureScreen(page, 'moderation-account-history');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
@@ -141,51 +138,73 @@ test('photos, reports, members and audit log', async ({ backend, openApp }) => {
   });
   await batch.commit();
   await searchMembers(page, 'former@toran.test');
-  await expectText(page, 'This address can’t sign up');
+  await waitForText(page, 'This address can’t sign up');
   await captureScreen(page, 'moderation-members-refused');
   await pressButton(page, 'Allow sign-up…');
   await captureScreen(page, 'moderation-members-allow');
   await page.getByRole('dialog').getByRole('button', { name: 'Allow sign-up' }).click();
-  await expectText(page, 'No account found');
+  await waitForText(page, 'No account found');
   await captureScreen(page, 'moderation-members-none');
 
   await backend.db.doc(`verificationStates/${karthik.userId}`).update({ attemptCount: 4 });
   await rejectRequest(backend, moderator, karthik.requestId, { reason: 'birth_date_mismatch' });
   await searchMembers(page, karthik.email);
   await pressButton(page, /Karthik/);
-  await expectText(page, 'Grant one more attempt');
+  await waitForText(page, 'Grant one more attempt');
   await captureScreen(page, 'moderation-account-no-attempts');
   await pressButton(page, 'Grant one more attempt');
   await expect(page.getByText('Grant one more attempt')).toBeHidden();
   await pressButton(page, 'Back');
 
   await openTab(page, 'Audit log');
-  await expectText(page, 'Approved a photo');
+  await waitForText(page, 'Approved a photo');
   await captureScreen(page, 'moderation-audit', DARK);
 });
 
 test('empty, failed and offline lists', async ({ backend, openApp }) => {
   await clearModerationQueues(backend);
   const page = await openApp({ account: await backend.createModerator() });
-  await expectText(page, 'No one is waiting');
+  await waitForText(page, 'No one is waiting');
   await captureScreen(page, 'moderation-identity-empty');
 
   await openTab(page, 'Audit log');
-  await expectText(page, 'Nothing recorded yet');
+  await waitForText(page, 'Nothing recorded yet');
   await captureScreen(page, 'moderation-audit-empty');
 
   await page.route('**/api', route => route.abort());
   await openTab(page, 'Reports');
-  await expectText(page, 'Try again');
+  await waitForText(page, 'Try again');
   await captureScreen(page, 'moderation-reports-error');
   await page.unroute('**/api');
   await pressButton(page, 'Try again');
-  await expectText(page, 'No open reports');
+  await waitForText(page, 'No open reports');
   await captureScreen(page, 'moderation-reports-empty');
 
   await page.context().setOffline(true);
   await page.getByText('Resolved', { exact: true }).click();
   await captureScreen(page, 'moderation-reports-offline');
+});
+
+test('loading and failed requests', async ({ backend, openApp }) => {
+  const { moderator } = await createScenario(backend);
+  const page = await openApp({ account: moderator });
+
+  await captureQueryStates(page, 'moderation-review-images', {
+    operationName: 'getVerificationImages',
+    openScreen: () => pressButton(page, 'Review next'),
+  });
+  await expect(page.getByRole('button', { name: 'Enlarge: Selfie' })).toBeEnabled();
+  await pressButton(page, 'Back');
+
+  await captureQueryStates(page, 'moderation-audit', {
+    operationName: 'listAuditEntries',
+    openScreen: () => openTab(page, 'Audit log'),
+  });
+  await captureQueryStates(page, 'moderation-account', {
+    operationName: 'getAccountRecord',
+    openScreen: () => pressButton(page, /Meera/),
+  });
+  await waitForText(page, 'Moderation history');
 });
 
 test('queue and review in other settings', async ({ backend, openApp }) => {
@@ -194,8 +213,16 @@ test('queue and review in other settings', async ({ backend, openApp }) => {
   for (const variant of [VARIANTS.largeText, VARIANTS.gujarati, VARIANTS.tamil]) {
     const t = getTranslator(variant);
     const page = await openApp({ account: moderator, variant });
-    await expectText(page, t('moderation.identity.reviewNext'));
+    await waitForText(page, t('moderation.identity.reviewNext'));
     await captureScreen(page, 'moderation-identity');
+
+    await openTab(page, t('tabs.reports'));
+    await pressButton(page, /Varun/);
+    await waitForText(page, 'I feel like I can really trust you.');
+    await captureScreen(page, 'moderation-report');
+    await pressButton(page, t('common.back'));
+
+    await openTab(page, t('tabs.identity'));
     await pressButton(page, t('moderation.identity.reviewNext'));
     await page.getByRole('checkbox').last().click();
     await captureScreen(page, 'moderation-review');

@@ -9,6 +9,7 @@ import {
   checkIn,
   getPositionNorthOf,
 } from '../../dev/fixtures/places.js';
+import { captureQueryStates } from '../support/captureQueryStates.js';
 import { MAIN_VARIANTS, captureScreen, expect, getTranslator, test } from '../support/index.js';
 
 const NEAR_MANDIR = getPositionNorthOf(MANDIR, -1000);
@@ -192,10 +193,13 @@ test('refused check-ins', async ({ backend, openApp }) => {
   await captureScreen(page, 'places-detail-offline');
 });
 
-test('a fix with poor accuracy', async ({ backend, openApp }) => {
+test('a failed visitor list and a fix with poor accuracy', async ({ backend, openApp }) => {
   const query = { position: `${MANDIR.lat},${MANDIR.lng},800` };
   const page = await openPlaces(openApp, { account: await createViewer(backend), query });
-  await getPlaceRow(page, MANDIR).click();
+  await captureQueryStates(page, 'places-visitors', {
+    operationName: 'listPlaceVisitors',
+    openScreen: () => getPlaceRow(page, MANDIR).click(),
+  });
   await page.getByRole('button', { name: 'Check in', exact: true }).click();
   await expect(page.getByText(/isn’t accurate enough/)).toBeVisible();
   await captureScreen(page, 'places-detail-poor-accuracy');

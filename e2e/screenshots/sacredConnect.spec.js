@@ -1,5 +1,6 @@
 import { createPortraitMember } from '../../dev/fixtures/media.js';
 import { introduceMembers, respondToCard } from '../../dev/fixtures/sacredConnect.js';
+import { captureQueryStates } from '../support/captureQueryStates.js';
 import {
   captureScreen,
   expect,
@@ -21,11 +22,14 @@ async function createPair(backend) {
   return { account, peer };
 }
 
-async function openSacredConnect(openApp, { account, variant = VARIANTS.default }) {
-  const t = getTranslator(variant);
-  const page = await openApp({ account, variant });
+async function navigateToSacredConnect(page, t = getTranslator()) {
   await page.getByRole('tab', { name: t('tabs.places') }).click();
   await page.getByRole('button', { name: t('sacredConnect.title') }).click();
+}
+
+async function openSacredConnect(openApp, { account, variant = VARIANTS.default }) {
+  const page = await openApp({ account, variant });
+  await navigateToSacredConnect(page, getTranslator(variant));
   return page;
 }
 
@@ -66,7 +70,11 @@ test('Sacred Connect from connect to match', async ({ backend, openApp }) => {
 
 test('Sacred Connect without cards', async ({ backend, openApp }) => {
   const account = await backend.createMember();
-  const page = await openSacredConnect(openApp, { account });
+  const page = await openApp({ account });
+  await captureQueryStates(page, 'sacred', {
+    operationName: 'findSacredCards',
+    openScreen: () => navigateToSacredConnect(page),
+  });
   await captureState(page, 'Start with a place you visit', 'sacred-no-places');
 
   await introduceMembers(backend, [account]);

@@ -7,18 +7,15 @@ import {
   rejectRequest,
   submitRequest,
 } from '../../dev/fixtures/verification.js';
+import { captureQueryStates } from '../support/captureQueryStates.js';
 import { captureScreen, expect, getTranslator, test, VARIANTS } from '../support/index.js';
-import { denyCamera, installSpecimenCamera } from '../support/specimenCamera.js';
+import { pressButton, waitForText } from '../support/pageActions.js';
+import { denyCamera, failCameraMount, installSpecimenCamera } from '../support/specimenCamera.js';
 
 const MEERA = { firstName: 'Meera', birthDate: '1998-03-14' };
 const DARK = { withDarkMode: true };
 
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 const installCamera = page => installSpecimenCamera(page, { ...MEERA, portraitName: 'woman-04' });
-
-async function expectText(page, text) {
-  await expect(page.getByText(text).last()).toBeVisible();
-}
 
 // In a browser, expo-camera reports that it is ready before the first frame arrives.
 function waitForVideoFrame(page) {
@@ -28,7 +25,6 @@ function waitForVideoFrame(page) {
 }
 
 async function takePicture(page) {
-  await waitForVideoFrame(page);
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Use photo');
 }
@@ -40,7 +36,7 @@ function createMeera(backend) {
 async function openIntroduction(page, t = getTranslator()) {
   await pressButton(page, t('common.profileAndSettings'));
   await pressButton(page, t('settings.verification.none'));
-  await expectText(page, t('verification.intro.title'));
+  await waitForText(page, t('verification.intro.title'));
 }
 
 async function getPendingRequestId(backend, { userId }) {
@@ -70,27 +66,27 @@ test('submission and every status', async ({ backend, openApp }) => {
   await waitForVideoFrame(page);
   await captureScreen(page, 'verification-id-camera');
   await pressButton(page, 'Take photo');
-  await expectText(page, 'Can you read it clearly?');
+  await waitForText(page, 'Can you read it clearly?');
   await captureScreen(page, 'verification-id-preview');
   await pressButton(page, 'Use photo');
   await waitForVideoFrame(page);
   await captureScreen(page, 'verification-selfie-camera');
   await pressButton(page, 'Take photo');
-  await expectText(page, 'Are your face and the pose clear?');
+  await waitForText(page, 'Are your face and the pose clear?');
   await captureScreen(page, 'verification-selfie-preview');
   await pressButton(page, 'Use photo');
   await captureScreen(page, 'verification-send', DARK);
 
   await backend.db.doc(`verificationStates/${member.userId}`).update('pose.expiresAt', 0);
   await pressButton(page, 'Send for review');
-  await expectText(page, 'Take a new selfie');
+  await waitForText(page, 'Take a new selfie');
   await captureScreen(page, 'verification-send-pose-expired');
   await pressButton(page, 'Take a new selfie');
   await takePicture(page);
 
   await page.context().setOffline(true);
   await pressButton(page, 'Send for review');
-  await expectText(page, 'Try again');
+  await waitForText(page, 'Try again');
   await captureScreen(page, 'verification-send-offline');
   await page.context().setOffline(false);
   await expect(page.getByText(/Showing what/)).toBeHidden();
@@ -99,31 +95,31 @@ test('submission and every status', async ({ backend, openApp }) => {
     page.route('**/processImage', resolve, { times: 1 });
   });
   await pressButton(page, 'Try again');
-  await expectText(page, 'Sending… 100%');
+  await waitForText(page, 'Sending… 100%');
   await captureScreen(page, 'verification-send-progress');
   await (await submitRoute).continue();
 
-  await expectText(page, '2 requests ahead of yours');
+  await waitForText(page, '2 requests ahead of yours');
   await captureScreen(page, 'verification-pending', DARK);
 
   await rejectRequest(backend, moderator, await getPendingRequestId(backend, member), {
     reason: 'name_mismatch',
     note: 'Your ID says Meerabai.',
   });
-  await expectText(page, '3 attempts left');
+  await waitForText(page, '3 attempts left');
   await captureScreen(page, 'verification-rejected', DARK);
 
   await failAttempts(backend, { member, moderator, attemptCount: 3 });
-  await expectText(page, 'No attempts left');
+  await waitForText(page, 'No attempts left');
   await captureScreen(page, 'verification-no-attempts');
 
   await backend.callOperation(moderator, 'grantVerificationAttempt', { userId: member.userId });
   await approveRequest(backend, moderator, await submitRequest(backend, member));
-  await expectText(page, 'Your ID and selfie are deleted');
+  await waitForText(page, 'Your ID and selfie are deleted');
   await captureScreen(page, 'verification-verified', DARK);
 
   await pressButton(page, 'ID verified');
-  await expectText(page, 'Name and age match an ID');
+  await waitForText(page, 'Name and age match an ID');
   await captureScreen(page, 'verification-badge');
   await pressButton(page, 'Done');
   await expect(page.getByText('Name and age match an ID')).toBeHidden();
@@ -138,17 +134,49 @@ test('prompts and a denied camera', async ({ backend, openApp }) => {
 
   for (const verification of ['pending', 'rejected', 'none']) {
     await backend.updateMember(member, { verification });
-    await expectText(page, getTranslator()(`verification.prompt.${verification}.title`));
+    await waitForText(page, getTranslator()(`verification.prompt.${verification}.title`));
     await captureScreen(page, `verification-prompt-${verification}`);
   }
 
   await page.getByRole('dialog').getByRole('button', { name: 'Get verified' }).click();
-  await expectText(page, 'Two quick photos');
+  await waitForText(page, 'Two quick photos');
   await pressButton(page, 'Get verified');
   await page.getByRole('radio', { name: 'National ID' }).click();
   await pressButton(page, 'Open camera');
-  await expectText(page, 'Toran needs your camera');
+  await waitForText(page, 'Toran needs your camera');
   await captureScreen(page, 'verification-camera-denied');
+});
+
+test('a failed camera, pose request and status request', async ({ backend, openApp }) => {
+  const member = await createMeera(backend);
+  const page = await openApp({ account: member, beforeLoad: installCamera });
+  await openIntroduction(page);
+  await pressButton(page, 'Get verified');
+  await page.getByRole('radio', { name: 'Passport' }).click();
+  await pressButton(page, 'Open camera');
+  await pressButton(page, 'Take photo');
+  await waitForText(page, 'Can you read it clearly?');
+
+  await failCameraMount(page);
+  await captureQueryStates(page, 'verification-pose', {
+    operationName: 'issueSelfiePose',
+    openScreen: () => pressButton(page, 'Use photo'),
+  });
+  await waitForText(page, 'The camera didn’t start');
+  await captureScreen(page, 'verification-camera-failed');
+
+  await failAttempts(backend, {
+    member,
+    moderator: await backend.createModerator(),
+    attemptCount: 1,
+  });
+  await page.reload();
+  await pressButton(page, 'Profile and settings');
+  await captureQueryStates(page, 'verification-status', {
+    operationName: 'getVerificationStatus',
+    openScreen: () => pressButton(page, getTranslator()('settings.verification.rejected')),
+  });
+  await waitForText(page, '3 attempts left');
 });
 
 for (const variant of [VARIANTS.largeText, VARIANTS.gujarati, VARIANTS.tamil]) {
@@ -161,6 +189,7 @@ for (const variant of [VARIANTS.largeText, VARIANTS.gujarati, VARIANTS.tamil]) {
 
     await pressButton(page, t('verification.start'));
     await page.getByRole('radio').first().click();
+    await captureScreen(page, 'verification-document');
     await pressButton(page, t('verification.document.openCamera'));
     await waitForVideoFrame(page);
     await captureScreen(page, 'verification-id-camera');
@@ -168,7 +197,13 @@ for (const variant of [VARIANTS.largeText, VARIANTS.gujarati, VARIANTS.tamil]) {
     await pressButton(page, t('common.back'));
 
     await submitRequest(backend, member);
-    await expectText(page, t('verification.pending.title'));
+    await waitForText(page, t('verification.pending.title'));
     await captureScreen(page, 'verification-pending');
+
+    const requestId = await getPendingRequestId(backend, member);
+    const moderator = await backend.createModerator();
+    await rejectRequest(backend, moderator, requestId, { reason: 'name_mismatch' });
+    await waitForText(page, t('verification.rejected.openEditIdentity'));
+    await captureScreen(page, 'verification-rejected');
   });
 }

@@ -21,11 +21,3 @@ export async function createFamilyScenario(backend) {
   const candidates = { open, approved, declined };
   return { ...(await createShahFamily(backend, { seeker, candidates })), candidates };
 }
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-export async function waitForText(page, text) {
-  await page.getByText(text).filter({ visible: true }).last().waitFor();
-}

@@ -13,8 +13,9 @@ function replaceCamera({ idImageUrl, selfieUrl }) {
     });
     setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 200);
     const stream = canvas.captureStream();
-    // expo-camera mirrors the preview unless the track says that it faces away.
-    stream.getVideoTracks()[0].getSettings = () => ({ facingMode });
+    // expo-camera reads the picture size, and whether to mirror the preview, from the settings.
+    const { width, height } = image;
+    stream.getVideoTracks()[0].getSettings = () => ({ facingMode, width, height });
     return stream;
   };
 }
@@ -36,5 +37,16 @@ export function denyCamera(page) {
   return page.addInitScript(() => {
     navigator.mediaDevices.getUserMedia = () =>
       Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+}
+
+/** Makes `page` grant the camera permission but fail to start the camera. */
+export function failCameraMount(page) {
+  return page.evaluate(() => {
+    const { getUserMedia } = navigator.mediaDevices;
+    navigator.mediaDevices.getUserMedia = constraints =>
+      constraints.video === true
+        ? getUserMedia(constraints)
+        : Promise.reject(new DOMException('Could not start video source', 'NotReadableError'));
   });
 }
