@@ -115,9 +115,9 @@ test('inbox', async ({ backend, openApp }) => {
       )
     );
   await queueItems(['verificationApproved', 'memberJoined', 'interestReceived']);
-  await expect(page.getByText('New', { exact: true })).toHaveCount(3);
+  await expect(page.getByRole('img', { name: 'New' })).toHaveCount(3);
   await clickButton(page, 'Mark all as read');
   await queueItems(['proposalClosed', 'matchCreated']);
-  await expect(page.getByText('New', { exact: true })).toHaveCount(2);
+  await expect(page.getByRole('img', { name: 'New' })).toHaveCount(2);
   await captureScreen(page, 'inbox', { withDarkMode: true });
 });

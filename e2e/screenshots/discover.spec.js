@@ -97,7 +97,7 @@ for (const variant of MAIN_VARIANTS) {
     await clickButton(page, t('common.back'));
 
     await clickButton(page, t('common.inbox'));
-    await captureWhenVisible(page, t('notifications.new'), 'inbox-unread');
+    await captureWhenVisible(page, t('notifications.type.interestReceived'), 'inbox-unread');
     await clickButton(page, t('common.back'));
 
     await page.getByRole('tab', { name: t('tabs.interests') }).click();

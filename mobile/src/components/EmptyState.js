@@ -68,6 +68,6 @@ const useStyles = createStyles(({ spacing }) => ({
   },
   garland: { position: 'absolute', top: 38, left: 0 },
   iconBelowGarland: { marginTop: 76 },
-  texts: { width: '100%', maxWidth: 320, gap: spacing.xs },
+  texts: { width: '100%', maxWidth: 296, gap: spacing.xs },
   action: { minWidth: 200 },
 }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,16 +9,22 @@ import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Tag } from '../../components/Tag';
 import { useToast } from '../../components/ToastProvider';
 import { usePendingRoute } from '../../contexts/PendingRouteContext';
 import { useInbox, useMarkItemsRead, useUnreadItemIds } from '../../hooks/notifications/useInbox';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { createStyles } from '../../styles/createStyles';
 import {
   getNotificationRoute,
   isKnownNotification,
   NOTIFICATION_TARGETS,
 } from './notificationTargets';
+
+function UnreadDot() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return <View role="img" aria-label={t('notifications.new')} style={styles.unreadDot} />;
+}
 
 function InboxRow({ item }) {
   const { t } = useTranslation();
@@ -38,7 +45,7 @@ function InboxRow({ item }) {
       title={t(`notifications.type.${item.type}`, item.params)}
       caption={formatTimeAgo(item.createdAt)}
       isStrong={!item.isRead}
-      right={!item.isRead && <Tag tone="primary" label={t('notifications.new')} />}
+      right={!item.isRead && <UnreadDot />}
       hasChevron={item.isRead}
       onPress={openItem}
     />
@@ -89,3 +96,13 @@ export function InboxScreen({ navigation }) {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  unreadDot: {
+    width: 10,
+    height: 10,
+    marginRight: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
+}));
