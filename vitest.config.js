@@ -7,6 +7,8 @@ const EMULATOR_TIMEOUTS = { testTimeout: 60_000, hookTimeout: 60_000 };
 
 export default defineConfig({
   test: {
+    // The default on 2 cores is 1, but the tests mostly wait for the emulators.
+    maxWorkers: 3,
     projects: [
       {
         test: {

@@ -9,8 +9,11 @@ import { AppError } from '../../mobile/src/services/errors';
 import { createDevServices } from '../app/createDevServices.js';
 import { createFakeLocationService } from '../fixtures/createFakeLocationService.js';
 import { LOOPBACK_HOST } from '../ports.js';
+import { deviceState } from './simulatedDevice.js';
+import { startStreamWatchdog } from './streamWatchdog.js';
 
 let runningServices = null;
+let stopStreamWatchdog = null;
 
 function createDeviceStandIns() {
   return {
@@ -41,6 +44,7 @@ export async function shutDownApp() {
   if (!runningServices) return;
   const { app } = runningServices.auth;
   runningServices = null;
+  stopStreamWatchdog();
   cleanup();
   await deleteApp(app);
 }
@@ -59,6 +63,7 @@ export async function launchApp({ appName, signInToken, serviceOverrides }) {
   const overrides =
     typeof serviceOverrides === 'function' ? serviceOverrides(defaultServices) : serviceOverrides;
   runningServices = { ...defaultServices, ...overrides };
+  stopStreamWatchdog = startStreamWatchdog(runningServices.db, () => deviceState.isOnline);
   if (signInToken) await signInWithCustomToken(runningServices.auth, signInToken);
 
   const App = createApp(runningServices);
