@@ -2,8 +2,8 @@
 import { createPermissionHook } from 'expo';
 import { useEffect, useImperativeHandle } from 'react';
 
-/** Each picture taken removes the first of `pictureUris`. */
-export const simulatedCamera = { isGranted: true, pictureUris: [] };
+/** Each picture taken removes the first of `pictureUris`, after `notReadyCount` failed attempts. */
+export const simulatedCamera = { isGranted: true, notReadyCount: 0, pictureUris: [] };
 
 async function getPermission() {
   const granted = simulatedCamera.isGranted;
@@ -15,14 +15,16 @@ export const useCameraPermissions = createPermissionHook({
   requestMethod: getPermission,
 });
 
+async function takePictureAsync() {
+  if (simulatedCamera.notReadyCount > 0) {
+    simulatedCamera.notReadyCount -= 1;
+    throw Object.assign(new Error('The camera has no frame yet'), { code: 'ERR_CAMERA_NOT_READY' });
+  }
+  return { uri: simulatedCamera.pictureUris.shift(), width: 40, height: 50 };
+}
+
 export function CameraView({ ref, onCameraReady }) {
-  useImperativeHandle(ref, () => ({
-    takePictureAsync: async () => ({
-      uri: simulatedCamera.pictureUris.shift(),
-      width: 40,
-      height: 50,
-    }),
-  }));
+  useImperativeHandle(ref, () => ({ takePictureAsync }));
   useEffect(() => {
     onCameraReady?.();
   }, [onCameraReady]);

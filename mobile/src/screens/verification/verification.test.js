@@ -168,3 +168,13 @@ test('a rejection appears live, with its fix and the attempts left', async () =>
   ).toBeOnTheScreen();
   expect(screen.getByText('3 attempts left')).toBeOnTheScreen();
 });
+
+test('a shutter press before the first frame takes the picture once a frame arrives', async () => {
+  await openVerification();
+  await openCamera();
+  simulatedCamera.notReadyCount = 2;
+
+  await pressEnabledButton('Take photo');
+
+  expect(await screen.findByText('Can you read it clearly?')).toBeOnTheScreen();
+});
