@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createPortraitMember } from '../../dev/fixtures/media.js';
 import { clearModerationQueues } from '../../dev/fixtures/moderationScenario.js';
 import { expect, readSignInCode, test } from '../support/index.js';
+import { pressButton } from '../support/pageActions.js';
 import { createOnboardingDriver } from '../support/onboardingDriver.js';
 import { installSpecimenCamera } from '../support/specimenCamera.js';
 
@@ -17,15 +18,14 @@ const ROHAN = {
   lifestyleTags: ['seva', 'hiking'],
 };
 
-const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const expectText = (page, text) =>
   expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
 
 async function signInWithCode(page, email) {
-  await clickButton(page, 'Continue with e-mail');
+  await pressButton(page, 'Continue with e-mail');
   await page.getByLabel('E-mail address').fill(email);
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   await page.getByLabel('6-digit code').fill(await readSignInCode(email));
 }
 
@@ -41,7 +41,7 @@ async function completeOnboarding(page, { community }) {
   await onboarding.continueToStep(5);
   await onboarding.addPortraits([0, 1]);
   await onboarding.acceptConsents();
-  await clickButton(page, 'Create my profile');
+  await pressButton(page, 'Create my profile');
 }
 
 async function takePhoto(page) {
@@ -50,32 +50,32 @@ async function takePhoto(page) {
   await page.waitForFunction(
     () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA
   );
-  await clickButton(page, 'Take photo');
-  await clickButton(page, 'Use photo');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Use photo');
 }
 
 async function submitIdAndSelfie(page) {
-  await clickButton(page, 'Get verified');
+  await pressButton(page, 'Get verified');
   await page.getByRole('radio', { name: 'Passport' }).click();
-  await clickButton(page, 'Open camera');
+  await pressButton(page, 'Open camera');
   await takePhoto(page);
   await takePhoto(page);
-  await clickButton(page, 'Send for review');
+  await pressButton(page, 'Send for review');
 }
 
 async function approveNextRequest(page) {
-  await clickButton(page, 'Review next');
+  await pressButton(page, 'Review next');
   await expectText(page, 'First name is Anjali');
   await expect(page.getByRole('button', { name: 'Enlarge: Selfie' })).toBeEnabled();
   for (const checkbox of await page.getByRole('checkbox').all()) {
     await checkbox.click();
   }
-  await clickButton(page, 'Verify');
+  await pressButton(page, 'Verify');
 }
 
 async function sendMessage(page, text) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await clickButton(page, 'Send');
+  await pressButton(page, 'Send');
 }
 
 test('a new member joins, is verified, matches and exchanges messages', async ({
@@ -105,12 +105,12 @@ test('a new member joins, is verified, matches and exchanges messages', async ({
   });
 
   await test.step('she finds Rohan in Discover and sends interest', async () => {
-    await clickButton(anjaliPage, 'Back');
+    await pressButton(anjaliPage, 'Back');
     await anjaliPage
       .getByRole('button', { name: /Rohan.*100% compatible/ })
       .first()
       .click();
-    await clickButton(anjaliPage, 'Send interest');
+    await pressButton(anjaliPage, 'Send interest');
     await expectText(anjaliPage, 'Interest sent to Rohan');
   });
 
@@ -118,15 +118,15 @@ test('a new member joins, is verified, matches and exchanges messages', async ({
 
   await test.step('Rohan accepts, and both see the match', async () => {
     await openTab(rohanPage, 'Interests');
-    await clickButton(rohanPage, 'Accept');
+    await pressButton(rohanPage, 'Accept');
     await expectText(rohanPage, 'You and Anjali would both like to talk.');
     await expectText(anjaliPage, 'You and Rohan would both like to talk.');
   });
 
   await test.step('they exchange messages', async () => {
-    await clickButton(rohanPage, 'Say hello');
+    await pressButton(rohanPage, 'Say hello');
     await sendMessage(rohanPage, 'Jai Jinendra, Anjali!');
-    await clickButton(anjaliPage, 'Say hello');
+    await pressButton(anjaliPage, 'Say hello');
     await expectText(anjaliPage, 'Jai Jinendra, Anjali!');
     await sendMessage(anjaliPage, 'Hello Rohan, how was your walk?');
     await expectText(rohanPage, 'Hello Rohan, how was your walk?');

@@ -10,8 +10,7 @@ import {
   readSignInCode,
   test,
 } from '../support/index.js';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
+import { pressButton } from '../support/pageActions.js';
 
 for (const variant of MAIN_VARIANTS) {
   test(`welcome and phone sign-in, ${variant.name}`, async ({ openApp }) => {
@@ -19,26 +18,26 @@ for (const variant of MAIN_VARIANTS) {
     const page = await openApp({ variant });
     await expect(page.getByText(t('auth.welcome.title'))).toBeVisible();
     await captureScreen(page, 'auth-welcome');
-    await clickButton(page, t('auth.welcome.phone'));
+    await pressButton(page, t('auth.welcome.phone'));
     await captureScreen(page, 'auth-phone');
   });
 }
 
 test('code sign-in states', async ({ openApp }) => {
   const page = await openApp();
-  await clickButton(page, 'Continue with phone');
+  await pressButton(page, 'Continue with phone');
   await page.getByLabel('Mobile number').fill('12345');
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   await expect(page.getByText(/doesn’t look right/)).toBeVisible();
   await captureScreen(page, 'auth-phone-refused');
-  await clickButton(page, /change the country/);
+  await pressButton(page, /change the country/);
   await captureScreen(page, 'auth-country');
   await page.getByRole('radio', { name: /India/ }).click();
 
-  await clickButton(page, 'Use my e-mail instead');
+  await pressButton(page, 'Use my e-mail instead');
   await page.getByLabel('E-mail address').fill(`asha.${randomUUID().slice(0, 4)}@example.test`);
   await captureScreen(page, 'auth-email');
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   await page.getByLabel('6-digit code').fill('000000');
   await expect(page.getByText(/That code isn’t right/)).toBeVisible();
   await captureScreen(page, 'auth-code-refused', { withDarkMode: true });
@@ -46,10 +45,10 @@ test('code sign-in states', async ({ openApp }) => {
 
 test('slow sign-in', async ({ openApp }) => {
   const page = await openApp();
-  await clickButton(page, 'Continue with e-mail');
+  await pressButton(page, 'Continue with e-mail');
   await page.getByLabel('E-mail address').fill('asha@example.test');
   await page.route('**/api', () => {});
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   await captureScreen(page, 'auth-sending');
   await expect(page.getByText(/taking longer than usual/)).toBeVisible({ timeout: 25_000 });
   await captureScreen(page, 'auth-slow');
@@ -60,28 +59,28 @@ test('password reset and sign-in methods', async ({ backend, openApp }) => {
     email: `hansa.${randomUUID().slice(0, 4)}@example.test`,
   });
   const page = await openApp();
-  await clickButton(page, 'Continue with e-mail');
-  await clickButton(page, 'Sign in with a password');
+  await pressButton(page, 'Continue with e-mail');
+  await pressButton(page, 'Sign in with a password');
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
   await captureScreen(page, 'auth-password');
-  await clickButton(page, 'Forgot your password?');
+  await pressButton(page, 'Forgot your password?');
   await captureScreen(page, 'auth-reset');
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   await page.getByLabel('6-digit code').fill(await readSignInCode(email));
   await page.getByRole('textbox', { name: 'New password' }).fill('a-new-password');
   await captureScreen(page, 'auth-reset-code');
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
 
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(page, /Sign-in methods/);
+  await pressButton(page, /Sign-in methods/);
   await captureScreen(page, 'auth-methods');
-  await clickButton(page, /Change your password/);
+  await pressButton(page, /Change your password/);
   await captureScreen(page, 'auth-confirm');
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   await page.getByLabel('6-digit code').fill(await readSignInCode(email));
   await page.getByRole('textbox', { name: 'New password' }).fill('another-password');
   await captureScreen(page, 'auth-new-password');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByRole('button', { name: /Change your password/ })).toBeVisible();
 });
 
@@ -98,7 +97,7 @@ test('suspended account', async ({ backend, openApp }) => {
 test('inbox', async ({ backend, openApp }) => {
   const account = await backend.createMember();
   const page = await openApp({ account });
-  await clickButton(page, /Notifications/);
+  await pressButton(page, /Notifications/);
   await expect(page.getByText('Nothing new yet')).toBeVisible();
   await captureScreen(page, 'inbox-empty');
 
@@ -116,7 +115,7 @@ test('inbox', async ({ backend, openApp }) => {
     );
   await queueItems(['verificationApproved', 'memberJoined', 'interestReceived']);
   await expect(page.getByRole('img', { name: 'New' })).toHaveCount(3);
-  await clickButton(page, 'Mark all as read');
+  await pressButton(page, 'Mark all as read');
   await queueItems(['proposalClosed', 'matchCreated']);
   await expect(page.getByRole('img', { name: 'New' })).toHaveCount(2);
   await captureScreen(page, 'inbox', { withDarkMode: true });

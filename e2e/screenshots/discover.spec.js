@@ -199,6 +199,17 @@ test('My city as the home tab', async ({ backend, openApp }) => {
   );
 });
 
+test('My city loading and error', async ({ backend, openApp }) => {
+  const { account } = await createScenario(backend);
+  const page = await openApp({ account });
+  await page.getByRole('tab', { name: 'Discover' }).waitFor();
+
+  await captureQueryStates(page, 'discover-my-city', {
+    operationName: 'listCityMembers',
+    openScreen: () => backend.updateMember(account, { intent: 'community' }),
+  });
+});
+
 test('own profile preview', async ({ backend, openApp }) => {
   const t = getTranslator(VARIANTS.default);
   const account = await createPortraitMember(backend, 'woman-01', JAIN_FIELDS);
