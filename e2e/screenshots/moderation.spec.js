@@ -82,7 +82,10 @@ test('photos, reports, members and audit log', async ({ backend, openApp }) => {
   const { moderator, varun, karthik } = await createScenario(backend);
   const page = await openApp({ account: moderator });
 
-  await pressButton(page, /New photos/);
+  await captureQueryStates(page, 'moderation-photos', {
+    operationName: 'listPhotoQueue',
+    openScreen: () => pressButton(page, /New photos/),
+  });
   await waitForText(page, 'Already approved');
   await captureScreen(page, 'moderation-photos');
   await pressButton(page, 'Remove…');
@@ -96,7 +99,10 @@ test('photos, reports, members and audit log', async ({ backend, openApp }) => {
   await openTab(page, 'Reports');
   await waitForText(page, /Asking for money/);
   await captureScreen(page, 'moderation-reports');
-  await pressButton(page, /Varun/);
+  await captureQueryStates(page, 'moderation-report', {
+    operationName: 'getReport',
+    openScreen: () => pressButton(page, /Varun/),
+  });
   await waitForText(page, 'Recent messages');
   await captureScreen(page, 'moderation-report', DARK);
   await page.getByText('Never tell anyone').scrollIntoViewIfNeeded();

@@ -110,6 +110,9 @@ function PresentedSheet({ onClose, ...contentProps }) {
       topInset={topInset}
       maxDynamicContentSize={windowHeight - topInset}
       keyboardBlurBehavior="restore"
+      // Over-drag reserves padding below the content, which a focused field scrolls into view.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

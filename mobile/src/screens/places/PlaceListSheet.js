@@ -8,7 +8,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { createStyles } from '../../styles/createStyles';
 
 export const SNAP_INDEX = { collapsed: 0, half: 1, expanded: 2 };
-const COLLAPSED_HEIGHT = 96;
+const COLLAPSED_HEIGHT = 116;
 const LEGEND_HEIGHT = 40;
 
 function SheetBackground({ style }) {
@@ -34,7 +34,6 @@ export function PlaceListSheet({ ref, halfHeight, expandedHeight, legend, childr
       <Pressable
         role="button"
         aria-label={t(isExpanded ? 'places.list.showMap' : 'places.list.expand')}
-        hitSlop={10}
         onPress={() => ref.current.snapToIndex(isExpanded ? SNAP_INDEX.half : SNAP_INDEX.expanded)}
         style={styles.handleTarget}
       >
@@ -67,7 +66,7 @@ export function PlaceListSheet({ ref, halfHeight, expandedHeight, legend, childr
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
   legend: {
     position: 'absolute',
     top: 0,
@@ -83,6 +82,6 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
-  handleTarget: { alignItems: 'center', paddingVertical: 10 },
+  handleTarget: { alignItems: 'center', justifyContent: 'center', height: sizes.touchTarget },
   handle: { width: 38, height: 4, borderRadius: radii.full, backgroundColor: colors.border },
 }));
