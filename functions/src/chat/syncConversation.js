@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { createMessagePreview } from '@toran/domain/chat';
+import { createMessagePreview, RECENT_MESSAGE_COUNT } from '@toran/domain/chat';
 import { MAX_LENGTH } from '@toran/domain/limits';
 import { getPeerId } from '@toran/domain/pairId';
 
@@ -7,8 +7,7 @@ import { queueNotification } from '../notifications/queueNotification.js';
 import { getConversationRef, getMessagesRef } from './conversations.js';
 import { calculateUnreadFields } from './unreadCounts.js';
 
-// About one screen. Every row of the conversation list carries a copy, so the text is bounded too.
-const RECENT_MESSAGE_COUNT = 10;
+// Every row of the conversation list carries its recent messages, so their text is bounded.
 const MAX_RECENT_TEXT_LENGTH = MAX_LENGTH.message;
 
 /** Returns copies of the newest of `docs` (newest first) that fit the bound, oldest first. */

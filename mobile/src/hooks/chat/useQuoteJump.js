@@ -9,8 +9,9 @@ export function useQuoteJump({ listRef, rows, loadOlder }) {
   const targetIndex = target ? rows.findIndex(row => row.id === target.messageId) : -1;
   const isTargetLoaded = targetIndex !== -1;
 
+  // FlashList corrects the offset as it measures rows, which would cut an animated scroll short.
   const scrollToTarget = useEffectEvent(() =>
-    listRef.current.scrollToIndex({ index: targetIndex, viewPosition: 0.4 })
+    listRef.current.scrollToIndex({ index: targetIndex, viewPosition: 0.4, animated: false })
   );
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { RECENT_MESSAGE_COUNT } from '@toran/domain/chat';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -70,6 +71,14 @@ function useScrollPosition(listRef, lastMessage) {
   return { isAwayFromLatest, handleScroll };
 }
 
+// FlashList loses its position when a list of about one screen grows backwards, as when the history
+// replaces the conversation's recent messages. Such a list has no position to keep, so it remounts.
+function useListKey(messages) {
+  const [initialMessages] = useState(messages);
+  const isPreview = initialMessages.length <= RECENT_MESSAGE_COUNT;
+  return isPreview && messages[0].id !== initialMessages[0].id ? 'history' : 'initial';
+}
+
 export function MessageList({
   conversationId,
   messagesQuery,
@@ -84,6 +93,7 @@ export function MessageList({
   const { formatTime } = useDateFormat();
   const listRef = useRef(null);
   const { data: messages, hasOlder, isLoadingOlder, loadOlder } = messagesQuery;
+  const listKey = useListKey(messages);
   const rows = useMemo(() => createMessageRows(messages, { hasOlder }), [messages, hasOlder]);
   const { targetId, jumpToMessage } = useQuoteJump({ listRef, rows, loadOlder });
   const { isAwayFromLatest, handleScroll } = useScrollPosition(listRef, messages.at(-1));
@@ -126,6 +136,7 @@ export function MessageList({
   return (
     <>
       <FlashList
+        key={listKey}
         ref={listRef}
         testID="message-list"
         data={rows}

@@ -49,7 +49,7 @@ test('a cold start offline shows the list, the messages at their time, the draft
 
   await app.restart();
 
-  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  expect(await screen.findByText('You’re offline. Showing what’s saved.')).toBeOnTheScreen();
   await openConversation();
   expect(await screen.findByLabelText('Rohan, 14:35: Namaste')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
