@@ -7,6 +7,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createAccountFixtures } from './accountFixtures.js';
+import { retryClosedTransactions } from './closedTransactions.js';
 import { createDevConfig } from './devConfig.js';
 import { createMemoryMailer, createMemoryObjectStore, createTestClock } from './memoryAdapters.js';
 
@@ -30,6 +31,7 @@ export function createBackend({
   }
   const app = initializeApp({ projectId }, createRandomId());
   const db = getFirestore(app);
+  retryClosedTransactions(db);
   const context = createContext({ db, auth: getAuth(app), config, clock, objectStore, mailer });
 
   return {
