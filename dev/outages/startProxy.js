@@ -15,12 +15,12 @@ export async function startProxy(targetPort) {
     socket.on('data', chunk => {
       if (!stoppingPrefix || !String(chunk).startsWith(stoppingPrefix)) return;
       targetSocket.destroy();
-      stop();
+      stopProxy();
     });
     pipeline(socket, targetSocket, socket, () => sockets.delete(socket));
   });
 
-  function stop() {
+  function stopProxy() {
     stoppingPrefix = null;
     server.close();
     sockets.forEach(socket => socket.destroy());
@@ -32,7 +32,7 @@ export async function startProxy(targetPort) {
   return {
     port,
     /** Closes the port and every open connection. */
-    stop,
+    stop: stopProxy,
 
     /** Stops on the next HTTP request that starts with `prefix`, before the target receives it. */
     stopOnRequest(prefix) {

@@ -22,7 +22,7 @@ export function usePendingInterestCount() {
   const { userId } = useSession();
   const queryClient = useQueryClient();
 
-  function subscribe(onData, onError) {
+  function subscribeToIds(onData, onError) {
     function handleIds(interestIds) {
       const previousIds = queryClient.getQueryData(PENDING_IDS_KEY);
       onData(interestIds);
@@ -34,6 +34,7 @@ export function usePendingInterestCount() {
   }
 
   return (
-    useLiveQuery({ queryKey: PENDING_IDS_KEY, subscribe, isPersisted: true }).data?.length ?? 0
+    useLiveQuery({ queryKey: PENDING_IDS_KEY, subscribe: subscribeToIds, isPersisted: true }).data
+      ?.length ?? 0
   );
 }

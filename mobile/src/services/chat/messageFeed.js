@@ -47,7 +47,7 @@ export function createMessageFeed({ db, conversationId, onChange, onError }) {
   const ranges = [];
   let unsubscribers = [];
 
-  function listen(messageQuery, handleSnapshot) {
+  function startListener(messageQuery, handleSnapshot) {
     const unsubscribe = onSnapshot(
       messageQuery,
       { includeMetadataChanges: true },
@@ -79,7 +79,7 @@ export function createMessageFeed({ db, conversationId, onChange, onError }) {
   }
 
   function listenToRange(range) {
-    listen(range.query, ({ docs }) => {
+    startListener(range.query, ({ docs }) => {
       const messages = docs.map(parseMemoizedMessage);
       range.messages = range.pageSize ? messages.reverse() : messages;
       range.nextCursor = docs.length === range.pageSize ? docs.at(-1) : null;
@@ -98,7 +98,7 @@ export function createMessageFeed({ db, conversationId, onChange, onError }) {
   }
 
   function findAnchor() {
-    const unsubscribe = listen(query(newestFirstQuery, limit(1)), ({ docs: [anchor] }) => {
+    const unsubscribe = startListener(query(newestFirstQuery, limit(1)), ({ docs: [anchor] }) => {
       unsubscribe();
       if (!anchor) {
         addRange(oldestFirstQuery);
