@@ -79,6 +79,13 @@ function useListKey(messages) {
   return isPreview && messages[0].id !== initialMessages[0].id ? 'history' : 'initial';
 }
 
+// FlashList's first layout holds only the last row, and the others follow a frame later, which
+// blinks. A second render from its layout effect adds them before the frame is drawn.
+function useRenderAfterFirstLayout(listKey) {
+  const [laidOutKey, setLaidOutKey] = useState(null);
+  return { extraData: laidOutKey, onCommitLayoutEffect: () => setLaidOutKey(listKey) };
+}
+
 export function MessageList({
   conversationId,
   messagesQuery,
@@ -94,6 +101,7 @@ export function MessageList({
   const listRef = useRef(null);
   const { data: messages, hasOlder, isLoadingOlder, loadOlder } = messagesQuery;
   const listKey = useListKey(messages);
+  const firstLayoutProps = useRenderAfterFirstLayout(listKey);
   const rows = useMemo(() => createMessageRows(messages, { hasOlder }), [messages, hasOlder]);
   const { targetId, jumpToMessage } = useQuoteJump({ listRef, rows, loadOlder });
   const { isAwayFromLatest, handleScroll } = useScrollPosition(listRef, messages.at(-1));
@@ -152,6 +160,7 @@ export function MessageList({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
+        {...firstLayoutProps}
       />
       <ErrorNotice
         error={messagesQuery.error}

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { useSession } from '../../contexts/SessionContext';
+import { useAccount } from '../../contexts/AccountContext';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { getDeliveryStatus, isDelivered } from '../../services/chat/messageRows';
 import { createStyles } from '../../styles/createStyles';
@@ -72,7 +72,7 @@ export const MessageRow = memo(function MessageRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useDateFormat();
-  const isOwn = message.senderId === useSession().userId;
+  const isOwn = message.senderId === useAccount().userId;
   const status = getDeliveryStatus(message);
   const labelValues = { time: formatTime(message.sentAt), text: message.body };
   const label = isOwn

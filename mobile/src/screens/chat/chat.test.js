@@ -153,6 +153,20 @@ test('a report from a chat reaches the moderators with the messages, and blocks 
   ]);
 });
 
+test('the history fills the screen in the frame in which it replaces the recent messages', async () => {
+  await renderChatScenario(({ member, createNumberedMessages }) =>
+    createNumberedMessages(member, 25, { readAt: 1 })
+  );
+  await openChats();
+  await screen.findByText(/Message 25/);
+  jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation(() => 0);
+
+  await pressButton('Rohan');
+
+  await findOwnMessage('Message 25', 'Read');
+  expect(screen.getByLabelText(/Read: Message 16$/)).toBeOnTheScreen();
+});
+
 describe('render counts', () => {
   /** Opens 25 messages, and returns a function that lists the bodies rendered since. */
   async function openHistory() {
