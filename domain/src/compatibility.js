@@ -75,6 +75,14 @@ export function calculateTraitCompatibility(traitsA, traitsB) {
   return { total: zodiac + culture + diet + lifestyle, zodiac, culture, diet, lifestyle };
 }
 
+/**
+ * Returns the highest total that `traits` can score with any traits that include `knownTraits`.
+ * Discover skips members by this bound, so no value of a trait may score more than an equal one.
+ */
+export function calculateMaxCompatibility(traits, knownTraits) {
+  return calculateTraitCompatibility(traits, { ...traits, ...knownTraits }).total;
+}
+
 /** Returns `{ total, zodiac, culture, diet, lifestyle }`: four integers of 0–25 and their sum. */
 export function calculateCompatibility(profileA, profileB) {
   return calculateTraitCompatibility(

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { calculateCompatibility, describeCompatibility } from './compatibility.js';
+import {
+  calculateCompatibility,
+  calculateMaxCompatibility,
+  describeCompatibility,
+  getCompatibilityTraits,
+} from './compatibility.js';
 import { DIETS, DRINKING_HABITS, LIFESTYLE_TAGS, TRADITIONS, ZODIAC_SIGNS } from './enums.js';
 
 const BASE_PROFILE = {
@@ -14,6 +19,17 @@ const BASE_PROFILE = {
   smokes: false,
   lifestyleTags: [],
 };
+
+const profileArbitrary = fc.record({
+  zodiacSign: fc.constantFrom(null, ...ZODIAC_SIGNS),
+  tradition: fc.constantFrom(...TRADITIONS),
+  community: fc.constantFrom('', 'Tamil', 'Gujarati'),
+  languages: fc.subarray(['en', 'gu', 'ta']),
+  diet: fc.constantFrom(...DIETS),
+  drinks: fc.constantFrom(...DRINKING_HABITS),
+  smokes: fc.boolean(),
+  lifestyleTags: fc.subarray(LIFESTYLE_TAGS),
+});
 
 function calculateScores(fieldsA, fieldsB) {
   return calculateCompatibility({ ...BASE_PROFILE, ...fieldsA }, { ...BASE_PROFILE, ...fieldsB });
@@ -89,18 +105,35 @@ describe('calculateCompatibility', () => {
   });
 
   test('gives the same scores in both directions', () => {
-    const profileArbitrary = fc.record({
-      zodiacSign: fc.constantFrom(null, ...ZODIAC_SIGNS),
-      tradition: fc.constantFrom(...TRADITIONS),
-      diet: fc.constantFrom(...DIETS),
-      drinks: fc.constantFrom(...DRINKING_HABITS),
-      smokes: fc.boolean(),
-      lifestyleTags: fc.subarray(LIFESTYLE_TAGS),
-    });
     const property = fc.property(profileArbitrary, profileArbitrary, (fieldsA, fieldsB) => {
       expect(calculateScores(fieldsA, fieldsB)).toEqual(calculateScores(fieldsB, fieldsA));
     });
     fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('calculateMaxCompatibility', () => {
+  test('scores each unknown trait as equal', () => {
+    const traits = getCompatibilityTraits(BASE_PROFILE);
+    expect(calculateMaxCompatibility(traits, { tradition: 'jain', diet: 'vegan' })).toBe(58);
+  });
+
+  test('is never below the total of a profile with the known traits', () => {
+    const namesArbitrary = fc.subarray(Object.keys(getCompatibilityTraits(BASE_PROFILE)));
+    const property = fc.property(
+      profileArbitrary,
+      profileArbitrary,
+      namesArbitrary,
+      (profileA, profileB, knownNames) => {
+        const [traitsA, traitsB] = [profileA, profileB].map(getCompatibilityTraits);
+        const knownTraits = Object.fromEntries(knownNames.map(name => [name, traitsB[name]]));
+
+        expect(calculateMaxCompatibility(traitsA, knownTraits)).toBeGreaterThanOrEqual(
+          calculateCompatibility(profileA, profileB).total
+        );
+      }
+    );
+    fc.assert(property, { seed: 1, numRuns: 2000 });
   });
 });
 

@@ -11,11 +11,12 @@ import { DEFAULT_DISCOVER_FILTERS } from '@toran/domain/discoverFilters';
 import { isMatchEligible } from '@toran/domain/eligibility';
 import { DIETS, TRADITIONS } from '@toran/domain/enums';
 import fc from 'fast-check';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 
 import { createCandidate } from './indexRecords.js';
 import { getRegionIdsInRadius } from './indexRegions.js';
 import { createRanker, selectTopRanks } from './ranking.js';
+import { groupCandidates } from './traitGroups.js';
 
 const backend = useTestBackend();
 const getRandom = createRandom(7);
@@ -112,8 +113,10 @@ test('paging reaches each of 1,700 nearby members among 100,000 once, in order',
     filters: { ...DEFAULT_DISCOVER_FILTERS, maxDistanceKm: 100 },
     currentDate: '2027-01-01',
   };
-  const shards = [population.map(profile => createCandidate(profile.userId, profile))];
-  const getRank = createRanker({
+  const shards = [
+    groupCandidates(population.map(profile => createCandidate(profile.userId, profile))),
+  ];
+  const ranker = createRanker({
     ...search,
     viewerProfile: viewer,
     isEligible: isMatchEligible,
@@ -122,13 +125,31 @@ test('paging reaches each of 1,700 nearby members among 100,000 once, in order',
 
   const ranks = [];
   for (let pageIndex = 0; pageIndex < 86; pageIndex++) {
-    ranks.push(...selectTopRanks(shards, getRank, { afterRank: ranks.at(-1), count: 20 }));
+    ranks.push(...selectTopRanks(shards, ranker, { afterRank: ranks.at(-1), count: 20 }));
   }
 
   expect(ranks).toHaveLength(1700);
   expect(ranks.map(rank => rank.userId)).toEqual(
     rankByBruteForce(population, { ...search, viewer })
   );
+});
+
+test('a first page ranks fewer than a quarter of the members', () => {
+  const shards = [
+    groupCandidates(profiles.map(profile => createCandidate(profile.userId, profile))),
+  ];
+  const ranker = createRanker({
+    viewerProfile: profiles[0],
+    filters: DEFAULT_DISCOVER_FILTERS,
+    isEligible: () => true,
+    excludedIds: new Set(),
+    currentDate: '2027-01-01',
+  });
+  const getRank = vi.fn(ranker.getRank);
+
+  selectTopRanks(shards, { ...ranker, getRank }, { afterRank: null, count: 21 });
+
+  expect(getRank.mock.calls.length).toBeLessThan(profiles.length / 4);
 });
 
 test.each([

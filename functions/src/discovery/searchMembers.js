@@ -23,27 +23,25 @@ const MAX_FILL_COUNT = 5;
 
 const CURSOR_PURPOSE = 'memberSearch';
 
-function isRankCurrent(rank, profile, getRank) {
+function isRankCurrent(rank, profile, { getRank }) {
   const currentRank = isProfileListed(profile) && getRank(createCandidate(rank.userId, profile));
   return Boolean(currentRank) && compareRanks(currentRank, rank) === 0;
 }
 
 /** Loads the top-ranked profiles, drops those whose record is stale, and refills the page. */
-async function fillPage(context, { shards, getRank, afterRank }) {
+async function fillPage(context, { shards, ranker, afterRank }) {
   const profiles = [];
   let lastRank = afterRank;
   for (let fillCount = 0; fillCount < MAX_FILL_COUNT && profiles.length < PAGE_SIZE; fillCount++) {
     const missingCount = PAGE_SIZE - profiles.length;
-    const ranks = selectTopRanks(shards, getRank, { afterRank: lastRank, count: missingCount + 1 });
+    const ranks = selectTopRanks(shards, ranker, { afterRank: lastRank, count: missingCount + 1 });
     const pageRanks = ranks.slice(0, missingCount);
     const loadedProfiles = await loadProfiles(
       context,
       pageRanks.map(rank => rank.userId)
     );
     profiles.push(
-      ...loadedProfiles.filter((profile, index) =>
-        isRankCurrent(pageRanks[index], profile, getRank)
-      )
+      ...loadedProfiles.filter((profile, index) => isRankCurrent(pageRanks[index], profile, ranker))
     );
 
     if (ranks.length <= missingCount) return { profiles, lastRank: null };
@@ -71,9 +69,9 @@ export async function searchMembers(context, { filters, cursor, isEligible, areM
     ...(areMatchesIncluded ? [] : exclusions.matchedIds),
   ]);
   const currentDate = getAgeReferenceDate(clock.getTime());
-  const getRank = createRanker({ viewerProfile, filters, isEligible, excludedIds, currentDate });
+  const ranker = createRanker({ viewerProfile, filters, isEligible, excludedIds, currentDate });
 
-  const { profiles, lastRank } = await fillPage(context, { shards, getRank, afterRank });
+  const { profiles, lastRank } = await fillPage(context, { shards, ranker, afterRank });
   return {
     profiles,
     exclusions,

@@ -1,4 +1,5 @@
 import { parseIndexRecord, SHARD_COLLECTION } from './indexRecords.js';
+import { groupCandidates } from './traitGroups.js';
 
 // One cache per Firestore client, which lives as long as the function instance.
 const cacheByDatabase = new WeakMap();
@@ -13,7 +14,7 @@ function getRegionCache(db, regionId) {
 async function readShard(db, shardId) {
   const snapshot = await db.collection(SHARD_COLLECTION).doc(shardId).get();
   const records = Object.entries(snapshot.get('records') ?? {});
-  return records.map(([userId, record]) => parseIndexRecord(userId, record));
+  return groupCandidates(records.map(([userId, record]) => parseIndexRecord(userId, record)));
 }
 
 function loadRegionShards(db, regionSnapshot) {
@@ -27,17 +28,17 @@ function loadRegionShards(db, regionSnapshot) {
     // The read starts after `version` was observed, so its result is never older than `version`.
     // The promise is cached so that concurrent requests share one read.
     if (regionCache.get(shardId)?.version !== version) {
-      const candidatesPromise = readShard(db, shardId).catch(error => {
+      const shardPromise = readShard(db, shardId).catch(error => {
         regionCache.delete(shardId);
         throw error;
       });
-      regionCache.set(shardId, { version, candidatesPromise });
+      regionCache.set(shardId, { version, shardPromise });
     }
-    return regionCache.get(shardId).candidatesPromise;
+    return regionCache.get(shardId).shardPromise;
   });
 }
 
-/** Returns one candidate array per shard of the regions, reading only the shards that changed. */
+/** Returns the grouped candidates of each shard of the regions, reading only changed shards. */
 export function loadShards(db, regionSnapshots) {
   return Promise.all(regionSnapshots.flatMap(snapshot => loadRegionShards(db, snapshot)));
 }
