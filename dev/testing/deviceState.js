@@ -9,6 +9,15 @@ export function setOnline(isOnline) {
   });
 }
 
+/** Holds every new fetch, as a dead Wi-Fi network does, until the returned function is called. */
+export function stallRequests() {
+  let resumeRequests;
+  deviceState.requestGate = new Promise(resolve => {
+    resumeRequests = resolve;
+  });
+  return resumeRequests;
+}
+
 /** Moves the app to 'active', 'inactive' or 'background'. */
 export function setAppState(appState) {
   deviceState.appState = appState;

@@ -3,7 +3,8 @@ import { deviceState, resetDeviceState } from './simulatedDevice.js';
 
 const { fetch: nodeFetch, ...networkClasses } = globalThis.testHost.networkGlobals;
 
-function fetchIfOnline(...fetchArguments) {
+async function fetchIfOnline(...fetchArguments) {
+  await deviceState.requestGate;
   return deviceState.isOnline
     ? nodeFetch(...fetchArguments)
     : Promise.reject(new TypeError('Network request failed'));

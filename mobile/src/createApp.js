@@ -11,12 +11,12 @@ import { OfflineBanner } from './components/OfflineBanner';
 import { ToastProvider } from './components/ToastProvider';
 import { AccountProvider } from './contexts/AccountContext';
 import { PendingRouteProvider } from './contexts/PendingRouteContext';
-import { ServicesContext, useServices } from './contexts/ServicesContext';
+import { ServicesContext } from './contexts/ServicesContext';
 import { SessionProvider } from './contexts/SessionContext';
+import { useSignedInUserId } from './hooks/auth/useSignedInUserId';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LaunchScreen } from './screens/auth/LaunchScreen';
 import { createApi } from './services/api';
-import { subscribeToUserId } from './services/auth/session';
 import { createI18n } from './services/i18n';
 import { createMemberSummaryLoader } from './services/memberSummaries';
 import { watchDeviceState } from './services/network';
@@ -24,10 +24,7 @@ import { FONT_ASSETS } from './styles/fonts';
 import { ThemeProvider } from './styles/ThemeProvider';
 
 function SessionRoot() {
-  const { auth } = useServices();
-  // Undefined until Firebase has restored the saved session.
-  const [userId, setUserId] = useState();
-  useEffect(() => subscribeToUserId(auth, setUserId), [auth]);
+  const userId = useSignedInUserId();
 
   if (userId === undefined) return <LaunchScreen />;
   return (

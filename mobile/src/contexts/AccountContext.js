@@ -8,11 +8,11 @@ import { useServices } from './ServicesContext';
 
 const AccountContext = createContext(null);
 
-function createAccount(services, userId) {
+function createAccount(auth, userId) {
   const storage = createAccountStorage(userId ?? 'signedOut');
   function signOut() {
     storage.close();
-    return signOutOfDevice(services);
+    return signOutOfDevice(auth);
   }
   const queryClient = createQueryClient({
     onError: error => error.code === 'SESSION_EXPIRED' && signOut(),
@@ -22,8 +22,8 @@ function createAccount(services, userId) {
 
 /** Holds one account's storage and query cache. Mount it with `key={userId}`. */
 export function AccountProvider({ userId, children }) {
-  const services = useServices();
-  const [account] = useState(() => createAccount(services, userId));
+  const { auth } = useServices();
+  const [account] = useState(() => createAccount(auth, userId));
 
   useEffect(() => () => account.storage.close(), [account]);
 

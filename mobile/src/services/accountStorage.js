@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const ACCOUNT_KEY_PREFIX = 'account:';
+const LAST_USER_ID_KEY = `${ACCOUNT_KEY_PREFIX}lastUserId`;
 
 /** Returns AsyncStorage restricted to one account. After `close`, writes are ignored. */
 export function createAccountStorage(userId) {
@@ -21,6 +22,14 @@ export function createAccountStorage(userId) {
       isClosed = true;
     },
   };
+}
+
+export function readLastUserId() {
+  return AsyncStorage.getItem(LAST_USER_ID_KEY);
+}
+
+export function saveLastUserId(userId) {
+  return AsyncStorage.setItem(LAST_USER_ID_KEY, userId);
 }
 
 /** Removes what any account stored on this device. */

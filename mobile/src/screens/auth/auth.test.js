@@ -19,6 +19,10 @@ async function submitPassword({ email, password }) {
   await pressButton('Sign in');
 }
 
+async function listAccountKeys({ userId }) {
+  return (await AsyncStorage.getAllKeys()).filter(key => key.includes(userId));
+}
+
 const findDiscoverTab = () => screen.findByRole('tab', { name: /Discover/ });
 
 describe('sign-in', () => {
@@ -90,16 +94,26 @@ describe('session', () => {
 
   test('signing out removes everything that the account stored', async () => {
     const account = await backend.createMember({ status: 'suspended' });
-    const listAccountKeys = async () =>
-      (await AsyncStorage.getAllKeys()).filter(key => key.includes(account.userId));
     const { services } = await renderApp({ account });
-    await waitFor(async () => expect(await listAccountKeys()).not.toEqual([]));
+    await waitFor(async () => expect(await listAccountKeys(account)).not.toEqual([]));
 
     await pressButton('Sign out');
 
     await screen.findByText('Continue with phone');
-    expect(await listAccountKeys()).toEqual([]);
+    expect(await listAccountKeys(account)).toEqual([]);
     await waitFor(() => expect(services.fileService.deleteTemporaryFiles).toHaveBeenCalled());
+  });
+
+  test('a launch after the account was deleted elsewhere removes what it stored', async () => {
+    const account = await backend.createMember();
+    const app = await renderApp({ account });
+    await waitFor(async () => expect(await listAccountKeys(account)).not.toEqual([]));
+    await backend.auth.deleteUser(account.userId);
+
+    await app.restart();
+
+    await screen.findByText('Continue with phone');
+    await waitFor(async () => expect(await listAccountKeys(account)).toEqual([]));
   });
 });
 

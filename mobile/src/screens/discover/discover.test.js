@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { setOnline } from '@toran/dev/testing/deviceState';
+import { setOnline, stallRequests } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
 import { pressButton } from '@toran/dev/testing/userActions';
 
@@ -118,6 +118,19 @@ test('after a restart with no network, shows the filters, the cards and a viewed
   expect(await screen.findByRole('button', { name: 'Filters · 1' })).toBeOnTheScreen();
   await pressButton(/^Rohan/);
   expect(await screen.findByText('Early riser.')).toBeOnTheScreen();
+});
+
+test('after a restart, shows the cached cards before any request has a response', async () => {
+  const [viewer] = await fixtures.createCityMembers([{}, ROHAN]);
+  const app = await openDiscoverInOwnCity(viewer);
+  await screen.findByRole('button', { name: /^Rohan/ });
+  await waitUntilCached(viewer, 'Rohan');
+  const resumeRequests = stallRequests();
+
+  await app.restart();
+
+  await screen.findByRole('button', { name: /^Rohan/ }).finally(resumeRequests);
+  expect(screen.getByRole('button', { name: 'Filters · 1' })).toBeOnTheScreen();
 });
 
 test('replaces a cached profile when the member has become unavailable', async () => {

@@ -23,10 +23,15 @@ export async function signInWithPassword(auth, { email, password }) {
   await signInWithEmailAndPassword(auth, email, password);
 }
 
-export async function signOutOfDevice({ auth, fileService }) {
+// The data goes first, so that an app that is killed in between keeps none of it.
+export async function signOutOfDevice(auth) {
   await clearAccountData();
   await signOut(auth);
+}
+
+export async function clearDeviceData(fileService) {
   await Promise.all([
+    clearAccountData(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
     fileService.deleteTemporaryFiles(),
