@@ -1,4 +1,5 @@
-const PAGED_QUERY_FILTERS = { predicate: query => Boolean(query.state.data?.pages) };
+// A paged query without `items`, such as the search for Sacred Connect cards, lists no members.
+const PAGED_QUERY_FILTERS = { predicate: query => Boolean(query.state.data?.pages?.[0]?.items) };
 
 /** Removes a blocked or unmatched member from the query cache, and so from the offline copy. */
 export function removeCachedMember(queryClient, userId) {
