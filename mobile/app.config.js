@@ -80,6 +80,7 @@ module.exports = {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: [...UNUSED_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
   },
   plugins: [

@@ -161,6 +161,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
   async function openDevices() {
     await mute(false);
     if (kind === 'video') await setCamera(true);
+    await audio.requestHeadsetPermission();
     if (isCallLive(state)) audio.start({ kind, isOutgoing });
   }
 
@@ -176,7 +177,7 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
     flipCamera: () => setCamera(true, !state.isFrontCamera),
 
     setSpeaker(isSpeakerOn) {
-      audio.setSpeaker(isSpeakerOn);
+      audio.setSpeaker({ kind, isSpeakerOn });
       updateState({ isSpeakerOn });
     },
 

@@ -29,7 +29,7 @@ function createTestSession(signalingOverrides) {
   harness.session = createCallSession({
     call: CALL,
     signaling: harness.signaling,
-    audio: createMocks(['start', 'stop', 'stopRingback']),
+    audio: createMocks(['start', 'stop', 'stopRingback', 'requestHeadsetPermission']),
     createMedia(events) {
       harness.setConnected = events.onConnectionChange;
       return harness.media;
