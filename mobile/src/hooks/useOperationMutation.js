@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
+import { invalidateOperations } from '../services/queryCache';
 
 /**
  * Returns a mutation whose variables are the operation's input. Offline, it fails at once and is
@@ -12,7 +13,7 @@ export function useOperationMutation(operation, { invalidates = [], onSuccess, .
   return useMutation({
     mutationFn: input => api.callOperation(operation, input),
     onSuccess(...parameters) {
-      invalidates.forEach(name => queryClient.invalidateQueries({ queryKey: [name] }));
+      invalidateOperations(queryClient, invalidates);
       return onSuccess?.(...parameters);
     },
     ...options,

@@ -78,3 +78,11 @@ export function createPersistOptions(storage) {
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   };
 }
+
+/** Marks the cached results of `operations` as stale, and resolves when the shown ones are current. */
+export async function invalidateOperations(queryClient, operations) {
+  const filters = { predicate: query => operations.includes(query.queryKey[0]) };
+  // Invalidation alone lets a query's first request finish, although it may predate the change.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}

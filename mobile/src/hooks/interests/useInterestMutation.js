@@ -1,10 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { isRetryableError } from '../../services/errors';
-import {
-  invalidateOperations,
-  RELATIONSHIP_OPERATIONS,
-} from '../../services/interests/interestQueries';
+import { RELATIONSHIP_OPERATIONS } from '../../services/interests/interestQueries';
+import { invalidateOperations } from '../../services/queryCache';
 import { useOperationMutation } from '../useOperationMutation';
 
 /**

@@ -2,10 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
-import {
-  invalidateOperations,
-  subscribeToPendingInterestIds,
-} from '../../services/interests/interestQueries';
+import { subscribeToPendingInterestIds } from '../../services/interests/interestQueries';
+import { invalidateOperations } from '../../services/queryCache';
 import { useMemberPages } from '../discover/useMemberPages';
 import { useLiveQuery } from '../useLiveQuery';
 
@@ -24,9 +22,9 @@ export function usePendingInterestCount() {
 
   function subscribeToIds(onData, onError) {
     function handleIds(interestIds) {
-      const previousIds = queryClient.getQueryData(PENDING_IDS_KEY);
+      const previousIds = queryClient.getQueryData(PENDING_IDS_KEY) ?? [];
       onData(interestIds);
-      if (previousIds && previousIds.join() !== interestIds.join()) {
+      if (previousIds.join() !== interestIds.join()) {
         invalidateOperations(queryClient, ['listInterests', 'listCityMembers']);
       }
     }

@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import {
-  invalidateOperations,
   RELATIONSHIP_OPERATIONS,
   subscribeToUnseenMatchIds,
 } from '../../services/interests/interestQueries';
+import { invalidateOperations } from '../../services/queryCache';
 import { useIsOnline } from '../useIsOnline';
 import { useLiveQuery } from '../useLiveQuery';
 import { useOperationMutation } from '../useOperationMutation';

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useSession } from '../../contexts/SessionContext';
+import { invalidateOperations } from '../../services/queryCache';
 import { useOperationMutation } from '../useOperationMutation';
 import { useOperationQuery } from '../useOperationQuery';
 
@@ -13,15 +14,22 @@ export const PHOTO_MUTATION_SCOPE = { id: 'ownPhotos' };
 export function useOwnPhotos() {
   const queryClient = useQueryClient();
   const { profile } = useSession();
-  const query = useOperationQuery('getOwnPhotos', {}, { isPersisted: true });
+  const query = useOperationQuery(
+    'getOwnPhotos',
+    {},
+    { isPersisted: true, refetchOnMount: 'always' }
+  );
 
   // A moderator's decision changes the live profile without any request from this device.
   const statusSummary = profile?.photos
     .map(photo => photo.status)
     .sort()
     .join();
+  const previousSummaryRef = useRef(statusSummary);
   useEffect(() => {
-    queryClient.invalidateQueries({ queryKey: OWN_PHOTOS_KEY }, { cancelRefetch: false });
+    if (previousSummaryRef.current === statusSummary) return;
+    previousSummaryRef.current = statusSummary;
+    invalidateOperations(queryClient, ['getOwnPhotos']);
   }, [queryClient, statusSummary]);
 
   const mutationOptions = {

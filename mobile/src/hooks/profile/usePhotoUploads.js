@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { isRetryableError } from '../../services/errors';
+import { invalidateOperations } from '../../services/queryCache';
 import { useImageUpload } from '../media/useImageUpload';
 import { OWN_PHOTOS_KEY, PHOTO_MUTATION_SCOPE } from './useOwnPhotos';
 
@@ -37,7 +38,7 @@ export function usePhotoUploads() {
     async onSuccess(result, upload) {
       await queryClient.cancelQueries({ queryKey: OWN_PHOTOS_KEY });
       queryClient.setQueryData(OWN_PHOTOS_KEY, result);
-      queryClient.invalidateQueries({ queryKey: ['getProfile'] });
+      invalidateOperations(queryClient, ['getProfile']);
       discardUpload(upload);
     },
     // After a lost response the retry reuses uploadId, so the server does not add the photo twice.

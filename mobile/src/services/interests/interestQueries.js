@@ -9,12 +9,6 @@ const MAX_UNSEEN_MATCH_COUNT = 10;
 /** The operations whose results hold a relationship. */
 export const RELATIONSHIP_OPERATIONS = ['getProfile', 'listInterests', 'listCityMembers'];
 
-export function invalidateOperations(queryClient, operations) {
-  return Promise.all(
-    operations.map(operation => queryClient.invalidateQueries({ queryKey: [operation] }))
-  );
-}
-
 /** Calls `onData` with the ids of the unexpired interests that await the answer of `userId`. */
 export function subscribeToPendingInterestIds(db, userId, onData, onError) {
   const pendingQuery = query(
