@@ -6,7 +6,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import { hasConversationEnded } from '../../services/chat/conversations';
+import { isRetryableError } from '../../services/errors';
 import { removeCachedMember } from '../../services/safety/removeCachedMember';
+import { logger } from '../../utils/logger';
 import { useIsForeground } from '../useIsForeground';
 import { useIsOnline } from '../useIsOnline';
 import { useMemberSummaries } from '../useMemberSummaries';
@@ -35,7 +37,13 @@ function useEndedConversationCleanup(chatStore, conversations) {
   const listedIdsKey = listedIds && [...listedIds].sort().join();
 
   async function removeIfEnded(conversationId) {
-    if (!(await hasConversationEnded(db, conversationId))) return;
+    const hasEnded = await queryClient.fetchQuery({
+      queryKey: ['hasConversationEnded', conversationId],
+      queryFn: () => hasConversationEnded(db, conversationId),
+      staleTime: 0,
+      retry: (_, error) => isRetryableError(error),
+    });
+    if (!hasEnded) return;
     const isOpen = navigation
       .getRootState()
       ?.routes.some(route => route.params?.conversationId === conversationId);
@@ -47,7 +55,10 @@ function useEndedConversationCleanup(chatStore, conversations) {
   const checkUnlistedConversations = useEffectEvent(() => {
     const knownIds = new Set([...previousIdsRef.current, ...chatStore.getConversationIds()]);
     previousIdsRef.current = listedIds;
-    [...knownIds].filter(id => !listedIds.includes(id)).forEach(removeIfEnded);
+    const unlistedIds = [...knownIds].filter(id => !listedIds.includes(id));
+    Promise.all(unlistedIds.map(removeIfEnded)).catch(error =>
+      logger.logWarning('an ended conversation was not removed from device storage', error)
+    );
   });
 
   useEffect(() => {

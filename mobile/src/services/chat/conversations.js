@@ -44,10 +44,13 @@ export function isConversationEndedError(error) {
   return error?.code === 'permission-denied';
 }
 
-/** Resolves to false when the server cannot be reached, since the answer is then unknown. */
-export function hasConversationEnded(db, conversationId) {
-  return getDocFromServer(doc(db, 'conversations', conversationId)).then(
-    () => false,
-    isConversationEndedError
-  );
+/** Rejects when the server cannot be reached, since the answer is then unknown. */
+export async function hasConversationEnded(db, conversationId) {
+  try {
+    await getDocFromServer(doc(db, 'conversations', conversationId));
+    return false;
+  } catch (error) {
+    if (isConversationEndedError(error)) return true;
+    throw error;
+  }
 }
