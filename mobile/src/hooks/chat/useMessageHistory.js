@@ -66,6 +66,7 @@ export function useMessageHistory(chatStore, conversationId, recentMessages) {
 
   return {
     data: liveHistory?.messages ?? savedMessages,
+    isLive: Boolean(liveHistory),
     error,
     refetch: () => setError(null),
     hasOlder: liveHistory?.hasOlder ?? false,

@@ -7,6 +7,7 @@ import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
+import { ListCell } from '../../components/ListCell';
 import { Spinner } from '../../components/Spinner';
 import { Tag } from '../../components/Tag';
 import { useIncomingAnnouncement } from '../../hooks/chat/useIncomingAnnouncement';
@@ -73,10 +74,10 @@ function useScrollPosition(listRef, lastMessage) {
 
 // FlashList loses its position when a list of about one screen grows backwards, as when the history
 // replaces the conversation's recent messages. Such a list has no position to keep, so it remounts.
-function useListKey(messages) {
+function useListKey({ data: messages, isLive }) {
   const [initialMessages] = useState(messages);
   const isPreview = initialMessages.length <= RECENT_MESSAGE_COUNT;
-  return isPreview && messages[0].id !== initialMessages[0].id ? 'history' : 'initial';
+  return isPreview && isLive && messages[0].id !== initialMessages[0].id ? 'history' : 'initial';
 }
 
 // FlashList's first layout holds only the last row, and the others follow a frame later, which
@@ -100,7 +101,7 @@ export function MessageList({
   const { formatTime } = useDateFormat();
   const listRef = useRef(null);
   const { data: messages, hasOlder, isLoadingOlder, loadOlder } = messagesQuery;
-  const listKey = useListKey(messages);
+  const listKey = useListKey(messagesQuery);
   const firstLayoutProps = useRenderAfterFirstLayout(listKey);
   const rows = useMemo(() => createMessageRows(messages, { hasOlder }), [messages, hasOlder]);
   const { targetId, jumpToMessage } = useQuoteJump({ listRef, rows, loadOlder });
@@ -151,6 +152,7 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={getRowId}
         getItemType={getRowType}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={targetId ? FIXED_POSITION : FOLLOWING_POSITION}
         onStartReached={loadOlder}
         onStartReachedThreshold={0.5}
