@@ -19,7 +19,7 @@ export function useJoinFamily() {
       // A first join changes the account's role, which replaces this screen's navigator.
       if (audience === AUDIENCE.ONBOARDING) {
         openRoute(route);
-      } else {
+      } else if (navigation.isFocused()) {
         navigation.replace(route.name, route.params);
       }
     },
