@@ -55,6 +55,8 @@ async function takePhoto(page) {
 }
 
 async function submitIdAndSelfie(page) {
+  // Discover, which mounts first and is then covered, has a button with the same name.
+  await expectText(page, 'Two quick photos');
   await pressButton(page, 'Get verified');
   await page.getByRole('radio', { name: 'Passport' }).click();
   await pressButton(page, 'Open camera');

@@ -72,7 +72,7 @@ test('a call is refused at once while offline', async () => {
 
   await pressByLabel('Voice call');
 
-  expect(await screen.findByText(/^You.re offline\./)).toBeOnTheScreen();
+  expect(await screen.findByText('You’re offline. Connect and try again.')).toBeOnTheScreen();
   expect(screen.queryByText('Calling…')).toBeNull();
 });
 

@@ -87,7 +87,7 @@ test('saving offline shows the cause and keeps the edit', async () => {
 
   await pressControl('button', 'Save');
 
-  expect(await screen.findByText(/You.re offline\. /)).toBeOnTheScreen();
+  expect(await screen.findByText('You’re offline. Connect and try again.')).toBeOnTheScreen();
   expect(screen.getByLabelText('A few words about you')).toHaveDisplayValue('New bio');
 });
 
