@@ -80,7 +80,10 @@ module.exports = {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    permissions: ['android.permission.BLUETOOTH_CONNECT'],
+    permissions: [
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+    ],
     blockedPermissions: [...UNUSED_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
   },
   plugins: [
@@ -111,5 +114,6 @@ module.exports = {
       },
     ],
     '@config-plugins/react-native-webrtc',
+    require.resolve('./plugins/withCallForegroundService'),
   ],
 };

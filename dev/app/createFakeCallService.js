@@ -12,6 +12,7 @@ export const silentCallAudio = {
   stopRingtone: doNothing,
   stopRingback: doNothing,
   setSpeaker: doNothing,
+  enableBackgroundAudio: doNothing,
   requestHeadsetPermission: doNothing,
 };
 

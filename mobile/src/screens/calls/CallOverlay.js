@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useServices } from '../../contexts/ServicesContext';
+import { useBackgroundAudio } from '../../hooks/calls/useBackgroundAudio';
 import { useCurrentCall } from '../../hooks/calls/useCurrentCall';
 import { ThemeScope } from '../../styles/ThemeProvider';
 import { CallScreen } from './CallScreen';
@@ -33,6 +34,7 @@ function TopWindow({ children }) {
 /** Shows the current call above every screen. */
 export function CallOverlay() {
   const call = useCurrentCall();
+  useBackgroundAudio(call);
   if (!call) return null;
 
   return (

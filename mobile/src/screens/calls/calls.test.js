@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createFakeCallService } from '@toran/dev/app/createFakeCallService';
+import { createFakeCallService, silentCallAudio } from '@toran/dev/app/createFakeCallService';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
 
@@ -131,4 +131,28 @@ test('a call shows that it is reconnecting until the network returns', async () 
   await setOnline(true);
 
   expect(await screen.findByText(/^00:\d\d$/)).toBeOnTheScreen();
+});
+
+describe('background audio', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is enabled once a call has connected', async () => {
+    const enableBackgroundAudio = jest.spyOn(silentCallAudio, 'enableBackgroundAudio');
+
+    await acceptCall('voice');
+
+    await waitFor(() =>
+      expect(enableBackgroundAudio).toHaveBeenCalledWith({ title: 'Call', message: 'Connected' })
+    );
+  });
+
+  test('is not enabled with the microphone denied, on which Android would throw', async () => {
+    const enableBackgroundAudio = jest.spyOn(silentCallAudio, 'enableBackgroundAudio');
+
+    await acceptCall('voice', services => ({
+      callService: createFakeCallService({ ...services, deniedDevices: ['microphone'] }),
+    }));
+
+    expect(enableBackgroundAudio).not.toHaveBeenCalled();
+  });
 });

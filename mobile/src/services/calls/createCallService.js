@@ -94,6 +94,11 @@ export function createCallService({ db, functions, createMedia, audio, VideoView
     flipCamera: () => session.flipCamera(),
     setSpeaker: isSpeakerOn => session.setSpeaker(isSpeakerOn),
 
+    /** `notification` is the `{ title, message }` that Android shows until the call ends. */
+    enableBackgroundAudio(notification) {
+      if (isCallLive(currentCall)) audio.enableBackgroundAudio(notification);
+    },
+
     /** Closes the outcome of a finished call. */
     dismiss() {
       if (!isCallLive(currentCall)) setCurrentCall(null);

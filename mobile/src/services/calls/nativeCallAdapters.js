@@ -2,6 +2,8 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 
+import { startCallForegroundService, stopCallForegroundService } from './callForegroundService';
+
 const VIBRATION_PATTERN_MS = [0, 800, 1200];
 const ANDROID_12_API_LEVEL = 31;
 
@@ -22,6 +24,7 @@ const audio = {
   startRingtone: () => InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS),
   stopRingtone: () => InCallManager.stopRingtone(),
   stopRingback: () => InCallManager.stopRingback(),
+  enableBackgroundAudio: startCallForegroundService,
 
   setSpeaker({ kind, isSpeakerOn }) {
     // `false` forces the earpiece. `null` selects a headset, or else the default route of `kind`.
@@ -45,6 +48,7 @@ const audio = {
   stop() {
     InCallManager.stopRingtone();
     InCallManager.stop();
+    stopCallForegroundService();
   },
 };
 
