@@ -1,9 +1,11 @@
 import { createRequire } from 'node:module';
 import { getStackConfig } from '../../dev/stack/stackConfig.js';
-import { VARIANTS } from './variants.js';
+import { getTranslator, VARIANTS } from './variants.js';
 
 // mobile/ is not an ES module package, so Playwright compiles its files to CommonJS.
-const { TYPOGRAPHY } = createRequire(import.meta.url)('../../mobile/src/styles/theme.js');
+const require = createRequire(import.meta.url);
+const { getFontStyle, getMaxFontScale } = require('../../mobile/src/styles/getFontStyle.js');
+const { TYPOGRAPHY } = require('../../mobile/src/styles/theme.js');
 
 const APP_LOAD_TIMEOUT_MS = 180_000;
 const DEFAULT_PERMISSIONS = ['camera', 'microphone', 'clipboard-read', 'clipboard-write'];
@@ -25,12 +27,27 @@ function setLaunchOptions({ portOffset, signInToken }) {
 }
 
 // As on a phone, text scales up to the limit of its typography, and icon glyphs do not scale.
-function createTextScaleCss(textScalePercent) {
-  const limitRules = Object.values(TYPOGRAPHY)
-    .filter(({ maxFontScale }) => maxFontScale)
-    .map(({ fontSize, lineHeight, maxFontScale }) => {
+function createTextScaleCss(variant) {
+  const { textScalePercent, viewport } = variant;
+  const sampleTexts = ['Toran', getTranslator(variant)('app.languageName')];
+  const limitRules = Object.keys(TYPOGRAPHY)
+    .flatMap(name =>
+      sampleTexts.map(text => ({
+        ...getFontStyle(name, text),
+        maxFontScale: getMaxFontScale(name, text, viewport.width),
+      }))
+    )
+    // Where two typographies have the same metrics, the last rule applies the larger limit.
+    .sort((first, second) => first.maxFontScale - second.maxFontScale)
+    .map(({ fontFamily, fontWeight, fontSize, lineHeight, maxFontScale }) => {
       const percent = Math.min(textScalePercent, Math.round(maxFontScale * 100));
-      const selector = `[style*='font-size: ${fontSize}px'][style*='line-height: ${lineHeight}px']`;
+      const selector = [
+        fontWeight ? `font-weight: ${fontWeight}` : fontFamily,
+        `font-size: ${fontSize}px`,
+        `line-height: ${lineHeight}px`,
+      ]
+        .map(declaration => `[style*='${declaration}']`)
+        .join('');
       return `${selector} { text-size-adjust: ${percent}% !important; }`;
     });
   return [
@@ -71,7 +88,7 @@ export async function loadApp(page, backend, { account, variant = VARIANTS.defau
     signInToken = await backend.auth.createCustomToken(account.userId);
   }
   await page.addInitScript(setLaunchOptions, { portOffset, signInToken });
-  await page.addInitScript(adoptStyleSheet, createTextScaleCss(variant.textScalePercent));
+  await page.addInitScript(adoptStyleSheet, createTextScaleCss(variant));
   // A source file saved during the test must not reload the page.
   await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await page.goto(`${appUrl}/?${new URLSearchParams(query)}`, { timeout: APP_LOAD_TIMEOUT_MS });

@@ -17,7 +17,7 @@ export function Field({ label, isOptional = false, hint, error, counter, childre
           <Text variant="section" style={styles.label}>
             {label}
           </Text>
-          {isOptional && <Text variant="caption">{`· ${t('common.optional')}`}</Text>}
+          {isOptional && <Text variant="caption">{`(${t('common.optional')})`}</Text>}
         </View>
       ) : null}
       {children}

@@ -1,13 +1,11 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { createStyles } from '../styles/createStyles';
+import { useIsNarrowLayout } from '../styles/useIsNarrowLayout';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
-
-const NARROW_WINDOW_WIDTH = 320;
-const LARGE_FONT_SCALE = 1.5;
 
 export function ListRow({
   title,
@@ -27,9 +25,8 @@ export function ListRow({
   ...containerProps
 }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
   // On a narrow window or with large text, long words need the icon's space.
-  const isIconShown = Boolean(icon) && width > NARROW_WINDOW_WIDTH && fontScale < LARGE_FONT_SCALE;
+  const isIconShown = !useIsNarrowLayout() && Boolean(icon);
 
   const content = (
     <>

@@ -1,11 +1,9 @@
 import { Children } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Dimensions, Text as NativeText } from 'react-native';
 
-import { getFontStyle } from '../styles/getFontStyle';
+import { getFontStyle, getMaxFontScale } from '../styles/getFontStyle';
 import { TYPOGRAPHY } from '../styles/theme';
 import { useTheme } from '../styles/ThemeProvider';
-
-const MAX_FONT_SCALE = 2;
 
 /** `variant` is a key of `TYPOGRAPHY`; `color` is the name of a colour token. */
 export function Text({ variant = 'body', color, align, style, children, ...textProps }) {
@@ -17,7 +15,7 @@ export function Text({ variant = 'body', color, align, style, children, ...textP
 
   return (
     <NativeText
-      maxFontSizeMultiplier={typography.maxFontScale ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant, plainText, Dimensions.get('window').width)}
       style={[
         getFontStyle(variant, plainText),
         { color: colors[color ?? typography.color ?? 'text'], textAlign: align },

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { CompatibilityRing } from '../../components/CompatibilityRing';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 import { formatReasons, formatVerdict } from './compatibilityText';
 
@@ -31,13 +32,14 @@ function PartBar({ name, reason, score }) {
 export function CompatibilityCard({ member }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const reasons = formatReasons(t, member.compatibilityReasons);
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={isCompact ? styles.part : styles.row}>
         <CompatibilityRing percent={member.compatibility} />
-        <View style={styles.text}>
+        <View style={!isCompact && styles.text}>
           <Text variant="subheading" role="heading">
             {formatVerdict(t, member.compatibility)}
           </Text>
