@@ -10,6 +10,7 @@ import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { useRefreshControlProps } from '../hooks/useRefreshControlProps';
 import { createStyles } from '../styles/createStyles';
 import { ThemeScope, useTheme } from '../styles/ThemeProvider';
+import { useToastOffset } from './ToastProvider';
 
 const SCHEME_BY_BACKGROUND = { brand: 'brand', sacred: 'dark', dark: 'dark' };
 // Leaves room for a field's error message between the caret and the footer or keyboard.
@@ -66,13 +67,15 @@ function ScreenLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
 
   const gradient = gradients[background];
   // The tab bar is in the layout flow and already covers the bottom inset.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const insetStyle = { paddingTop: hasTopInset ? insets.top : 0, paddingBottom: bottomInset };
   const sharedContentStyle = [isPadded && styles.padded, contentStyle];
+  useToastOffset((tabBarHeight ?? bottomInset) + footerHeight);
 
   return (
     <View style={[styles.screen, insetStyle, style]}>
@@ -83,7 +86,7 @@ function ScreenLayout({
           scrollRef={scrollRef}
           onScroll={onScroll}
           onRefresh={onRefresh}
-          footerHeight={footer ? footerHeight : 0}
+          footerHeight={footerHeight}
           style={[styles.scrollingContent, sharedContentStyle]}
         >
           {children}

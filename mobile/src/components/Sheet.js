@@ -14,6 +14,7 @@ import { useTheme } from '../styles/ThemeProvider';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
+import { useToastDismissal } from './ToastProvider';
 
 // The library's backdrop, background and handle have English-only accessibility labels.
 const NO_ACCESSIBILITY_PROPS = {
@@ -87,6 +88,8 @@ function PresentedSheet({ onClose, ...contentProps }) {
   const topInset = insets.top + spacing.xl;
   useSheetRegistration();
   useBackButton(onClose);
+  // An earlier toast would cover the sheet's buttons.
+  useToastDismissal();
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -1,11 +1,11 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useErrorMessage } from '../hooks/useErrorMessage';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { createStyles } from '../styles/createStyles';
 import { useTheme } from '../styles/ThemeProvider';
 import { Icon } from './Icon';
@@ -15,23 +15,26 @@ const TOAST_DURATION_MS = 4000;
 const ERROR_TOAST_DURATION_MS = 6000;
 
 const ToastContext = createContext(null);
+const OffsetContext = createContext(() => {});
+const SetToastContext = createContext(() => {});
 
-// Below the header, a toast covers neither the pinned buttons nor the keyboard.
-function Toast({ toast }) {
+function Toast({ toast, offsets }) {
   const { durations } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const message = toast.error ? getErrorMessage(toast.error) : toast.message;
   useAnnouncement(message);
 
   return (
-    <View style={[styles.layer, { top: insets.top }, !isOnline && styles.belowOfflineBanner]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.layer, { bottom: Math.max(insets.bottom, ...offsets) }]}
+    >
       <Animated.View
         accessible
         role={toast.error ? 'alert' : 'status'}
-        entering={FadeInUp.duration(durations.short)}
+        entering={FadeInDown.duration(durations.short)}
         style={styles.toast}
       >
         {toast.error && <Icon name="alert-circle" size={20} color="background" />}
@@ -39,13 +42,14 @@ function Toast({ toast }) {
           {message}
         </Text>
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
 /** Shows one toast at a time. A new toast replaces the current one, so repeats never stack. */
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [offsetById, setOffsetById] = useState({});
   const actions = useMemo(
     () => ({
       showToast: message => setToast({ message }),
@@ -65,8 +69,10 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={actions}>
-      {children}
-      {toast && <Toast toast={toast} />}
+      <SetToastContext value={setToast}>
+        <OffsetContext value={setOffsetById}>{children}</OffsetContext>
+      </SetToastContext>
+      {toast && <Toast toast={toast} offsets={Object.values(offsetById)} />}
     </ToastContext>
   );
 }
@@ -76,17 +82,37 @@ export function useToast() {
   return useContext(ToastContext);
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+/** Keeps toasts above the bottom `offset` points of the window while the screen has focus. */
+export function useToastOffset(offset) {
+  const setOffsetById = useContext(OffsetContext);
+  const isScreenFocused = useIsScreenFocused();
+  const id = useId();
+
+  useEffect(() => {
+    if (!isScreenFocused) {
+      return undefined;
+    }
+    setOffsetById(offsetById => ({ ...offsetById, [id]: offset }));
+    return () => setOffsetById(({ [id]: _offset, ...otherOffsets }) => otherOffsets);
+  }, [id, isScreenFocused, offset, setOffsetById]);
+}
+
+/** Dismisses the current toast when the calling component mounts. */
+export function useToastDismissal() {
+  const setToast = useContext(SetToastContext);
+  useEffect(() => setToast(null), [setToast]);
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   layer: {
     position: 'absolute',
     left: 0,
     right: 0,
     alignItems: 'center',
-    paddingTop: sizes.header,
+    paddingBottom: spacing.md,
     paddingHorizontal: spacing.screen,
     pointerEvents: 'none',
   },
-  belowOfflineBanner: { marginTop: spacing.xxl },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

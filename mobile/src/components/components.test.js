@@ -103,6 +103,30 @@ test('a repeated toast shows once', async () => {
   expect(screen.getAllByText('Saved')).toHaveLength(1);
 });
 
+test('opening a Sheet dismisses the toast', async () => {
+  function Actions() {
+    const { showToast } = useToast();
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Save" onPress={() => showToast('Saved')} />
+        <Button label="Filter" onPress={() => setIsOpen(true)} />
+        <Sheet title="Filters" isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      </>
+    );
+  }
+  await renderComponent(
+    <ToastProvider>
+      <Actions />
+    </ToastProvider>
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Filter' }));
+
+  expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
+});
+
 test('the Android back button closes a Sheet', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   function FilterSheet() {

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
-import { useToast } from '../../components/ToastProvider';
+import { useToast, useToastOffset } from '../../components/ToastProvider';
 import { useSession } from '../../contexts/SessionContext';
 import { useComposer } from '../../hooks/chat/useComposer';
 import { createStyles } from '../../styles/createStyles';
@@ -58,6 +60,8 @@ export function Composer({
     conversationId
   );
   const placeholder = t('chat.composer.placeholder');
+  const [height, setHeight] = useState(0);
+  useToastOffset(useSafeAreaInsets().bottom + height);
 
   function handleSend() {
     onReplyTargetChange(null);
@@ -68,7 +72,7 @@ export function Composer({
   }
 
   return (
-    <View style={styles.composer}>
+    <View onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.composer}>
       {replyTarget && (
         <ReplyPreview
           message={replyTarget}
