@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { createStyles } from '../styles/createStyles';
 import { useTheme } from '../styles/ThemeProvider';
@@ -10,50 +9,29 @@ import { Tag } from './Tag';
 
 const ICON_NAME = 'shield-checkmark';
 
-function BadgeInfoButton({ label, style, children }) {
+/** A button that explains what was checked. Inside a pressable row, the row is a `TouchArea`. */
+export function VerifiedBadge({ variant = 'icon', size = 18, style }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const { sizes } = useTheme();
   const styles = useStyles();
+  const label = t('common.idVerified');
+  const isPill = variant === 'pill';
+  // An icon's touch target extends beyond it without taking space in the layout.
+  const margin = isPill ? 0 : (size - sizes.touchTarget) / 2;
+
   return (
     <PressableScale
       aria-label={label}
       onPress={() => navigation.navigate('BadgeInfo')}
-      style={[styles.target, style]}
+      style={[styles.target, { margin }, style]}
     >
-      {children}
+      {isPill ? (
+        <Tag label={label} tone="secondary" icon={ICON_NAME} />
+      ) : (
+        <Icon name={ICON_NAME} size={size} color="secondary" />
+      )}
     </PressableScale>
-  );
-}
-
-/** An interactive badge opens the screen that explains what was checked. */
-export function VerifiedBadge({
-  variant = 'icon',
-  size = 18,
-  isInteractive = variant === 'pill',
-  style,
-}) {
-  const { t } = useTranslation();
-  const { sizes } = useTheme();
-  const label = t('common.idVerified');
-  const badge =
-    variant === 'pill' ? (
-      <Tag label={label} tone="secondary" icon={ICON_NAME} />
-    ) : (
-      <Icon name={ICON_NAME} size={size} color="secondary" />
-    );
-
-  if (isInteractive) {
-    // An icon's touch target extends beyond it without taking space in the layout.
-    const margin = variant === 'icon' ? (size - sizes.touchTarget) / 2 : 0;
-    return (
-      <BadgeInfoButton label={label} style={[{ margin }, style]}>
-        {badge}
-      </BadgeInfoButton>
-    );
-  }
-  return (
-    <View accessible role="img" aria-label={label} style={style}>
-      {badge}
-    </View>
   );
 }
 

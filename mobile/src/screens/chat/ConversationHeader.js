@@ -64,7 +64,7 @@ export function ConversationHeader({ conversationId, peer, canSend }) {
             {width >= MIN_WIDTH_FOR_AVATAR && <PeerAvatar peer={peer} size={40} />}
             <PeerName peer={peer} variant="headerName" />
           </Pressable>
-          {peer.isVerified && <VerifiedBadge size={16} isInteractive />}
+          {peer.isVerified && <VerifiedBadge size={16} />}
         </View>
       </ScreenHeader>
       <SafetySheet

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { createMessagePreview } from '@toran/domain/chat';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CountBadge } from '../../components/CountBadge';
+import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
+import { TouchArea } from '../../components/TouchArea';
 import { VerifiedBadge } from '../../components/VerifiedBadge';
 import { useSession } from '../../contexts/SessionContext';
 import { useDraft, useOutboxEntries } from '../../hooks/chat/useChatStore';
@@ -13,6 +15,7 @@ import { usePeer } from '../../hooks/chat/usePeer';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { createStyles } from '../../styles/createStyles';
 import { getCallTitle } from '../calls/callTitles';
+import { joinFacts } from '../discover/memberText';
 import { FamilyMarker } from '../family/FamilyMarker';
 import { PeerAvatar, PeerName } from './PeerIdentity';
 
@@ -62,21 +65,24 @@ export const ConversationRow = memo(function ConversationRow({ conversation, cha
   const preview = usePreview(conversation, chatStore);
   const unreadCount = conversation.unreadCounts[userId] ?? 0;
   const isUnread = unreadCount > 0;
+  const openConversation = () =>
+    navigation.navigate('Conversation', { conversationId: conversation.id });
 
   return (
-    <Pressable
-      role="button"
-      onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
+    <TouchArea onPress={openConversation} style={styles.row}>
       <PeerAvatar peer={peer} size={56} />
       <View style={styles.content}>
-        <View style={[styles.line, styles.wrapping]}>
-          <PeerName
-            peer={peer}
-            variant="subheading"
-            badge={peer.isVerified && <VerifiedBadge size={16} />}
-          />
+        <View style={[styles.line, styles.titleLine]}>
+          <View style={styles.identity}>
+            <PressableScale
+              aria-label={joinFacts([peer.name, preview.text])}
+              onPress={openConversation}
+              style={styles.name}
+            >
+              <PeerName peer={peer} variant="subheading" />
+            </PressableScale>
+            {peer.isVerified && <VerifiedBadge size={16} />}
+          </View>
           <Text
             variant={isUnread ? 'captionStrong' : 'caption'}
             color={isUnread ? 'primary' : undefined}
@@ -107,13 +113,12 @@ export const ConversationRow = memo(function ConversationRow({ conversation, cha
           <FamilyMarker userId={peer.userId} variant="compact" style={styles.marker} />
         )}
       </View>
-    </Pressable>
+    </TouchArea>
   );
 });
 
-const useStyles = createStyles(({ opacities, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: spacing.md },
-  pressed: { opacity: opacities.pressed },
   content: { flex: 1, gap: 2 },
   line: {
     flexDirection: 'row',
@@ -121,7 +126,10 @@ const useStyles = createStyles(({ opacities, spacing }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  wrapping: { flexWrap: 'wrap' },
+  // Raised, because the badge's touch target extends over the next line.
+  titleLine: { zIndex: 1, flexWrap: 'wrap' },
+  identity: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
   preview: { flex: 1 },
   marker: { alignSelf: 'flex-start', minHeight: 26, marginTop: spacing.xs },
   badge: { minWidth: 22, minHeight: 22 },

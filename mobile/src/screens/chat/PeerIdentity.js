@@ -24,20 +24,17 @@ export function PeerAvatar({ peer, size }) {
   );
 }
 
-export function PeerName({ peer, badge, ...textProps }) {
+export function PeerName({ peer, ...textProps }) {
   const styles = useStyles();
   if (!peer.name) return <Skeleton width={96} />;
   return (
-    <View style={styles.nameRow}>
-      <Text numberOfLines={1} style={styles.name} {...textProps}>
-        {peer.name}
-      </Text>
-      {badge}
-    </View>
+    <Text numberOfLines={1} style={styles.name} {...textProps}>
+      {peer.name}
+    </Text>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, radii }) => ({
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -46,6 +43,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   photo: { backgroundColor: colors.transparent },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
   name: { flexShrink: 1 },
 }));

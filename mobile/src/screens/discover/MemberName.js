@@ -24,12 +24,13 @@ export function MemberName({ member, label, variant = 'section', badgeSize = 16 
           {formatNameAndAge(t, member)}
         </Text>
       </PressableScale>
-      {member.isVerified && <VerifiedBadge size={badgeSize} isInteractive />}
+      {member.isVerified && <VerifiedBadge size={badgeSize} />}
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  // Raised, because the badge's touch target extends over the next line.
+  row: { zIndex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
   name: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,18 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { PressableScale } from '../../components/PressableScale';
+import { TouchArea } from '../../components/TouchArea';
 
-/**
- * Opens the member's profile on a touch. It is not an accessibility element, which would hide the
- * buttons of the `MemberName` inside it from screen readers.
- */
+/** Opens the member's profile on a touch. Screen readers use the `MemberName` inside it. */
 export function MemberTouchArea({ member, ...pressableProps }) {
   const navigation = useNavigation();
   return (
-    <PressableScale
-      accessible={false}
-      role="none"
-      tabIndex={-1}
+    <TouchArea
       onPress={() => navigation.navigate('ProfileDetail', { userId: member.userId })}
       {...pressableProps}
     />

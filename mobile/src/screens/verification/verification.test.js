@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { simulatedCamera } from '@toran/dev/testing/cameraMock';
+import { openChats, renderChatScenario } from '@toran/dev/testing/chatActions';
 import { setAppState } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
 import { pressEnabledButton } from '@toran/dev/testing/userActions';
@@ -177,4 +178,16 @@ test('a shutter press before the first frame takes the picture once a frame arri
   await pressEnabledButton('Take photo');
 
   expect(await screen.findByText('Can you read it clearly?')).toBeOnTheScreen();
+});
+
+test('the badge in a row of the chat list explains what was checked', async () => {
+  await renderChatScenario();
+  await openChats();
+  await screen.findByRole('button', { name: /^Rohan · New match/ });
+
+  await pressEnabledButton('ID verified');
+
+  expect(
+    await screen.findByRole('heading', { name: 'What “ID verified” means' })
+  ).toBeOnTheScreen();
 });
