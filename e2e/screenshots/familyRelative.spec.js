@@ -18,6 +18,10 @@ for (const variant of [VARIANTS.default, VARIANTS.largeText, VARIANTS.gujarati, 
     await pressButton(page, t('family.list.giveOpinion'));
     await waitForText(page, t('family.vote.heading', { name: 'Anjali' }));
     await captureScreen(page, 'family-vote', { withDarkMode: true });
+
+    await pressButton(page, t('family.vote.presetLabel'));
+    await page.getByRole('checkbox', { name: t('family.preset.knowMore') }).click();
+    await captureScreen(page, 'family-vote-comment');
   });
 }
 
@@ -30,7 +34,9 @@ test('voting offline, changing a vote and leaving', async ({ backend, openApp })
   await captureScreen(page, 'family-voted');
 
   await pressButton(page, 'Change my vote');
+  await pressButton(page, 'Add a comment');
   await page.getByRole('checkbox', { name: 'I’d like to know more' }).click();
+  await pressButton(page, 'Done');
   await page.context().setOffline(true);
   await pressButton(page, 'Decline');
   await waitForText(page, 'Connect and try again');

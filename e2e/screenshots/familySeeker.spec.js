@@ -26,7 +26,7 @@ for (const variant of [VARIANTS.default, VARIANTS.largeText, VARIANTS.gujarati, 
     await captureScreen(page, 'family-tab', options);
 
     await page.getByRole('button', { name: t('family.group.invite'), exact: true }).click();
-    await waitForText(page, t('family.invite.title'));
+    await waitForText(page, t('family.invite.share'));
     await captureScreen(page, 'family-invite', options);
     await pressButton(page, t('common.back'));
 
@@ -54,7 +54,7 @@ test('group management', async ({ backend, openApp }) => {
   await captureScreen(page, 'family-remove-member');
   await pressButton(page, 'Cancel');
 
-  await pressButton(page, /Declined 1–2/);
+  await pressButton(page, /Declined 1–/);
   await waitForText(page, 'Send interest');
   await captureScreen(page, 'family-proposal-declined');
   await pressButton(page, 'Back');
@@ -138,11 +138,11 @@ test('unusual outcomes, an expired invite and a vote due elsewhere', async ({
 
   const page = await openApp({ account: seeker });
   await page.getByRole('tab', { name: /Family/ }).click();
-  await waitForText(page, 'Split 1–1');
+  await waitForText(page, 'Split 1–');
   await captureScreen(page, 'family-tab-mixed');
 
   for (const [buttonName, expectedText, screenName] of [
-    [/Split 1–1/, 'Your family is split', 'family-proposal-split'],
+    [/Split 1–/, 'Your family is split', 'family-proposal-split'],
     [/No votes/, 'No votes came in', 'family-proposal-no-votes'],
     [/No longer available/, 'Withdraw proposal', 'family-proposal-unavailable'],
     [/^Invite$/, 'Your last code expired', 'family-invite-expired'],

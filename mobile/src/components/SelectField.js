@@ -11,6 +11,7 @@ export function SelectField({
   value,
   placeholder,
   icon = 'chevron-down',
+  numberOfLines,
   onPress,
   ...fieldProps
 }) {
@@ -24,7 +25,11 @@ export function SelectField({
         onPress={onPress}
         style={[styles.box, fieldProps.error && styles.invalid]}
       >
-        <Text color={value ? 'text' : 'textSecondary'} style={styles.value}>
+        <Text
+          color={value ? 'text' : 'textSecondary'}
+          numberOfLines={numberOfLines}
+          style={styles.value}
+        >
           {value || placeholder}
         </Text>
         <Icon name={icon} size={18} color="textSecondary" />

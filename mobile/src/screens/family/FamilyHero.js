@@ -12,7 +12,12 @@ export function FamilyHero({ title, message, titleVariant = 'title', pictureWidt
     <View style={styles.hero}>
       {!isCompact && <PortraitTrio variant="family" width={pictureWidth} />}
       <View style={styles.texts}>
-        <Text variant={titleVariant} role="heading" align="center">
+        <Text
+          variant={titleVariant}
+          role="heading"
+          align="center"
+          style={!isCompact && styles.title}
+        >
           {title}
         </Text>
         {message ? (
@@ -27,5 +32,7 @@ export function FamilyHero({ title, message, titleVariant = 'title', pictureWidt
 
 const useStyles = createStyles(({ spacing }) => ({
   hero: { alignItems: 'center', gap: spacing.lg, paddingTop: spacing.sm },
+  // Balances the two lines of a long title.
+  title: { alignSelf: 'center', maxWidth: 320 },
   texts: { alignSelf: 'stretch', gap: spacing.xs },
 }));

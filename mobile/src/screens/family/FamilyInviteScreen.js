@@ -11,6 +11,8 @@ import { Notice } from '../../components/Notice';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { useToast } from '../../components/ToastProvider';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -18,11 +20,25 @@ import { useFamilyGroup } from '../../hooks/family/useFamilyGroups';
 import { useFamilyInvite } from '../../hooks/family/useFamilyInvite';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useTheme } from '../../styles/ThemeProvider';
 import { MissingGroupScreen } from './FamilyGroupScreen';
 import { FamilyHero } from './FamilyHero';
 import { FamilyPromises } from './FamilyPromises';
-import { FamilySkeleton } from './FamilySkeleton';
 import { InviteCodeCard } from './InviteCodeCard';
+
+function InviteSkeleton() {
+  const { t } = useTranslation();
+  const { radii } = useTheme();
+  return (
+    <>
+      <FamilyHero title={t('family.invite.title')} message={t('family.invite.message')} />
+      <SkeletonGroup>
+        <Skeleton height={120} radius={radii.card} />
+      </SkeletonGroup>
+      <FamilyPromises />
+    </>
+  );
+}
 
 function ShareButtons({ invite, groupName }) {
   const { t } = useTranslation();
@@ -140,7 +156,7 @@ export function FamilyInviteScreen({ route }) {
       header={<ScreenHeader title={t('family.group.inviteFamily')} right={menu} />}
       footer={inviteQuery.data && footer}
     >
-      <QueryBoundary query={inviteQuery} skeleton={<FamilySkeleton />}>
+      <QueryBoundary query={inviteQuery} skeleton={<InviteSkeleton />}>
         {() => (
           <>
             <FamilyHero title={t('family.invite.title')} message={t('family.invite.message')} />

@@ -36,7 +36,7 @@ function OutcomeBanner({ proposal, card, getPerson }) {
             {headline}
           </Text>
         </View>
-        <TallyBar proposal={proposal} />
+        {proposal.status !== 'withdrawn' && <TallyBar proposal={proposal} />}
         {progress && (
           <View>
             <Text variant={variants.caption} color="text">
@@ -65,7 +65,7 @@ export function ProposalSummary({ proposal, card, getPerson }) {
       <OutcomeBanner proposal={proposal} card={card} getPerson={getPerson} />
       {proposal.status === 'open' && <SeekerNote note={proposal.note} seeker={seeker} />}
       <VoteList proposal={proposal} getPerson={getPerson} />
-      <Footnote text={advice} align="center" />
+      {proposal.status !== 'withdrawn' && <Footnote text={advice} align="center" />}
     </>
   );
 }

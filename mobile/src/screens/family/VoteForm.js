@@ -1,50 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { PRESET_COMMENT_KEYS, voteFormSchema } from '@toran/domain/family';
-import { MAX_LENGTH } from '@toran/domain/limits';
+import { voteFormSchema } from '@toran/domain/family';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Chip } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useFormField } from '../../hooks/useFormField';
 import { useOperationMutation } from '../../hooks/useOperationMutation';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { createStyles } from '../../styles/createStyles';
+import { useIsNarrowLayout } from '../../styles/useIsNarrowLayout';
 import { ReducedProfile } from './ReducedProfile';
 import { SeekerNote } from './SeekerNote';
-
-function PresetComments({ control }) {
-  const { t } = useTranslation();
-  const { value, onChange } = useFormField({ control, name: 'presetKey' });
-  const styles = useStyles();
-
-  return (
-    <View style={styles.presets}>
-      <Text variant="label" style={styles.presetLabel}>
-        {t('family.vote.presetLabel')}
-      </Text>
-      {PRESET_COMMENT_KEYS.map(key => (
-        <Chip
-          key={key}
-          role="checkbox"
-          label={t(`family.preset.${key}`)}
-          isSelected={value === key}
-          onPress={() => onChange(value === key ? null : key)}
-        />
-      ))}
-    </View>
-  );
-}
+import { VoteCommentField } from './VoteCommentField';
 
 function VoteButtons({ pendingValue, onVote }) {
   const { t } = useTranslation();
@@ -68,6 +42,8 @@ export function VoteForm({ proposal, card, groupName, seeker, vote, onDone }) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const { showToast } = useToast();
+  // With large text, pinned controls would hide the person whom the vote is about.
+  const isNarrow = useIsNarrowLayout();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(voteFormSchema),
     defaultValues: { comment: vote?.comment ?? '', presetKey: vote?.presetKey ?? null },
@@ -82,19 +58,19 @@ export function VoteForm({ proposal, card, groupName, seeker, vote, onDone }) {
   const submitVote = value =>
     handleSubmit(fields => mutation.mutate({ proposalId: proposal.id, value, ...fields }))();
 
+  const controls = (
+    <>
+      <VoteCommentField control={control} />
+      <ErrorNotice error={mutation.error} />
+      <VoteButtons
+        pendingValue={mutation.isPending ? mutation.variables.value : null}
+        onVote={submitVote}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      header={<ScreenHeader title={groupName} />}
-      footer={
-        <>
-          <ErrorNotice error={mutation.error} />
-          <VoteButtons
-            pendingValue={mutation.isPending ? mutation.variables.value : null}
-            onVote={submitVote}
-          />
-        </>
-      }
-    >
+    <Screen header={<ScreenHeader title={groupName} />} footer={!isNarrow && controls}>
       <Text variant="heading" role="heading" align="center">
         {t('family.vote.heading', { name: seeker.firstName })}
       </Text>
@@ -108,21 +84,9 @@ export function VoteForm({ proposal, card, groupName, seeker, vote, onDone }) {
           {t('family.vote.privacy', { name: card.firstName })}
         </Text>
       </View>
-      <PresetComments control={control} />
-      <FormTextField
-        control={control}
-        name="comment"
-        label={t('family.vote.commentLabel')}
-        maxLength={MAX_LENGTH.voteComment}
-        multiline
-      />
+      {isNarrow && controls}
       {vote && <Button label={t('family.vote.keep')} variant="text" onPress={onDone} />}
       <ConfirmSheet {...discardSheetProps} />
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  presetLabel: { width: '100%' },
-}));

@@ -1,6 +1,7 @@
 import { getProposalResult } from '@toran/domain/proposalOutcome';
 import { getPendingVoterIds } from '@toran/domain/proposalState';
 
+const WORD_JOINER = '\u2060';
 const TONE_BY_STATUS = { approved: 'secondary', open: 'accent' };
 
 export function getProposalTone({ status }) {
@@ -10,7 +11,9 @@ export function getProposalTone({ status }) {
 /** Translates `<keyPrefix>.<result>` with the totals of `proposal`. */
 export function formatResult(t, keyPrefix, proposal) {
   const { approveCount, declineCount } = proposal;
-  return t(`${keyPrefix}.${getProposalResult(proposal)}`, { approveCount, declineCount });
+  const text = t(`${keyPrefix}.${getProposalResult(proposal)}`, { approveCount, declineCount });
+  // A line may otherwise break after the dash of "2–1".
+  return text.replace('–', `–${WORD_JOINER}`);
 }
 
 export function formatCardName(t, { firstName, age }) {

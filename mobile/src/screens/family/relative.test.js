@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
-import { pressButton } from '@toran/dev/testing/userActions';
+import { pressButton, pressControl, typeText } from '@toran/dev/testing/userActions';
 import { DAY_MS } from '@toran/domain/time';
 
 async function openVoteScreen() {
@@ -30,7 +30,9 @@ test('acceptance check 7: an 8-day-old code shows "Invite expired" and creates n
 test('a preset comment is stored as its key', async () => {
   const { voters, proposalId } = await openVoteScreen();
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'I’d like to know more' }));
+  await pressButton('Add a comment (optional)');
+  await pressControl('checkbox', 'I’d like to know more');
+  await pressButton('Done');
   await pressButton('Approve');
 
   await screen.findByRole('button', { name: 'Change my vote' });
@@ -40,6 +42,17 @@ test('a preset comment is stored as its key', async () => {
     presetKey: 'knowMore',
     comment: '',
   });
+});
+
+test('a comment over the limit shows its error on the vote screen', async () => {
+  await openVoteScreen();
+  await pressButton('Add a comment (optional)');
+  await typeText('Or write your own', 'a'.repeat(301));
+  await pressButton('Done');
+
+  await pressButton('Approve');
+
+  expect(await screen.findByText('Keep this to 300 characters or fewer.')).toBeOnTheScreen();
 });
 
 test('an offline vote says "You’re offline" and is not sent after reconnecting', async () => {

@@ -11,7 +11,7 @@ test('acceptance check 6: two approvals and one decline close the proposal as ap
 
   await castVotes(backend, scenario, ['approve', 'approve', 'decline']);
 
-  expect(await screen.findByText('Your family approves, 2–1')).toBeOnTheScreen();
+  expect(await screen.findByText('Your family approves, 2–\u20601')).toBeOnTheScreen();
 });
 
 test('the seeker can send interest after the family declines, and sees a private marker', async () => {
@@ -20,13 +20,13 @@ test('the seeker can send interest after the family declines, and sees a private
   await castVotes(backend, scenario, ['decline']);
   await renderApp({ account: scenario.seeker });
   await pressControl('tab', /Family/);
-  await pressControl('button', /Declined 0–1/);
+  await pressControl('button', /Declined 0–\u20601/);
 
   await pressControl('button', 'Send interest');
   await screen.findByText('Interest sent to Rohan');
   await pressControl('button', 'View full profile');
 
-  expect(await screen.findByText('Family declined 0–1')).toBeOnTheScreen();
+  expect(await screen.findByText('Family declined 0–\u20601')).toBeOnTheScreen();
 });
 
 test('proposing without a group creates one and keeps the candidate', async () => {
