@@ -16,8 +16,11 @@ function SheetBackground({ style }) {
   return <View style={[style, styles.background]} />;
 }
 
-/** The draggable list over the map. `legend` rides on its top edge; `ref` is the BottomSheet's. */
-export function PlaceListSheet({ ref, halfHeight, expandedHeight, legend, children }) {
+/**
+ * The draggable list over the map. `legend` moves with it above its top edge, and `controls`
+ * beside its handle. `ref` is the BottomSheet's.
+ */
+export function PlaceListSheet({ ref, halfHeight, expandedHeight, legend, controls, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -25,6 +28,7 @@ export function PlaceListSheet({ ref, halfHeight, expandedHeight, legend, childr
   const legendStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: sheetTop.get() - LEGEND_HEIGHT }],
   }));
+  const controlsStyle = useAnimatedStyle(() => ({ transform: [{ translateY: sheetTop.get() }] }));
 
   useBackButton(() => ref.current.snapToIndex(SNAP_INDEX.half), { isEnabled: isExpanded });
 
@@ -62,6 +66,9 @@ export function PlaceListSheet({ ref, halfHeight, expandedHeight, legend, childr
       >
         {children}
       </BottomSheet>
+      {controls && !isExpanded && (
+        <Animated.View style={[styles.controls, controlsStyle]}>{controls}</Animated.View>
+      )}
     </>
   );
 }
@@ -76,6 +83,7 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     justifyContent: 'flex-end',
     pointerEvents: 'none',
   },
+  controls: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

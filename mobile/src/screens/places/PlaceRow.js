@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useVisitorCount } from '../../hooks/places/usePlaceData';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 import { CategoryTile } from './CategoryTile';
 import { formatDistance } from './formatDistance';
@@ -15,6 +16,7 @@ export const PlaceRow = memo(function PlaceRow({ entry, hasDistance, isCheckedIn
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { place, distanceKm } = entry;
   const visitorCount = useVisitorCount(entry);
   const facts = [
@@ -29,7 +31,7 @@ export const PlaceRow = memo(function PlaceRow({ entry, hasDistance, isCheckedIn
       onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <CategoryTile category={place.category} />
+      {!isCompact && <CategoryTile category={place.category} />}
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text variant="bodyStrong">{place.name}</Text>

@@ -24,6 +24,8 @@ import { PlaceListSheet, SNAP_INDEX } from './PlaceListSheet';
 const HALF_SHEET_FRACTION = 0.52;
 // The search field with its margins, at the default text size.
 const INITIAL_SEARCH_HEIGHT = 76;
+// Three buttons, their gap and the legend. On a shorter map, the controls would cover the pins.
+const MIN_MAP_HEIGHT_FOR_CONTROLS = 170;
 
 export function PlacesScreen() {
   const { t } = useTranslation();
@@ -39,6 +41,8 @@ export function PlacesScreen() {
   const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
   const { camera, maxZoom, setCamera } = explorer;
   const halfSheetHeight = Math.round(size.height * HALF_SHEET_FRACTION);
+  const areControlsDocked =
+    size.height - halfSheetHeight - searchHeight < MIN_MAP_HEIGHT_FOR_CONTROLS;
 
   function showCity({ lat, lng }) {
     Keyboard.dismiss();
@@ -52,6 +56,17 @@ export function PlacesScreen() {
     location.locateDevice();
   }
 
+  const controls = (
+    <MapControls
+      camera={camera}
+      maxZoom={maxZoom}
+      isLocating={location.isLocating}
+      onCameraChange={setCamera}
+      onLocate={location.permission?.status === 'granted' ? showOwnPosition : null}
+      top={searchHeight}
+      isDocked={areControlsDocked}
+    />
+  );
   const listHeader = (
     <>
       {explorer.query.trim() ? (
@@ -93,20 +108,13 @@ export function PlacesScreen() {
             onFocus={() => sheetRef.current.snapToIndex(SNAP_INDEX.expanded)}
           />
         </View>
-        <MapControls
-          camera={camera}
-          maxZoom={maxZoom}
-          isLocating={location.isLocating}
-          onCameraChange={setCamera}
-          onLocate={location.permission?.status === 'granted' ? showOwnPosition : null}
-          top={searchHeight}
-          availableHeight={size.height - halfSheetHeight - searchHeight}
-        />
+        {!areControlsDocked && controls}
         <PlaceListSheet
           ref={sheetRef}
           halfHeight={halfSheetHeight}
           expandedHeight={size.height - searchHeight}
           legend={<MapLegend camera={camera} />}
+          controls={areControlsDocked && controls}
         >
           <PlaceList
             explorer={explorer}

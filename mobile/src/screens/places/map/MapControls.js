@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { createStyles } from '../../../styles/createStyles';
 
-// Three buttons, their gap and the legend below them.
-const COLUMN_HEIGHT = 170;
-
-/** The zoom buttons are the accessible alternative to the pinch gesture. */
+/**
+ * A column over the map at `top`, or a row for the list's handle if `isDocked`. The zoom buttons
+ * are the accessible alternative to the pinch gesture.
+ */
 export function MapControls({
   camera,
   maxZoom,
@@ -16,11 +16,11 @@ export function MapControls({
   onCameraChange,
   onLocate,
   top,
-  availableHeight,
+  isDocked,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const direction = { flexDirection: availableHeight < COLUMN_HEIGHT ? 'row' : 'column' };
+  const groupStyle = isDocked ? styles.dockedGroup : styles.group;
 
   function changeZoom(zoomDelta) {
     const zoom = Math.max(MIN_ZOOM, Math.min(maxZoom, Math.round(camera.zoom + zoomDelta)));
@@ -28,8 +28,8 @@ export function MapControls({
   }
 
   return (
-    <View style={[styles.controls, direction, { top }]}>
-      <View style={[styles.group, direction]}>
+    <View style={isDocked ? styles.row : [styles.column, { top }]}>
+      <View style={groupStyle}>
         <IconButton
           icon="add"
           label={t('places.map.zoomIn')}
@@ -44,7 +44,7 @@ export function MapControls({
         />
       </View>
       {onLocate && (
-        <View style={styles.group}>
+        <View style={groupStyle}>
           <IconButton
             icon="locate"
             label={t('places.map.locate')}
@@ -58,6 +58,13 @@ export function MapControls({
 }
 
 const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
-  controls: { position: 'absolute', right: spacing.screen, gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  dockedGroup: { flexDirection: 'row' },
+  column: { position: 'absolute', right: spacing.screen, gap: spacing.sm },
   group: { borderRadius: radii.full, backgroundColor: colors.surface, boxShadow: shadows.raised },
 }));
