@@ -9,12 +9,16 @@ import { CaptureFrame } from './CaptureFrame';
 import { Instruction } from './Instruction';
 
 /** Shows the whole picture, uncropped, because that is what the moderator receives. */
-export function CapturePreview({ layout, capture, instruction, onRetake, onAccept }) {
+export function CapturePreview({ layout, capture, title, message, onChange, onContinue }) {
   const { t } = useTranslation();
   const controls = (
     <ButtonRow>
-      <Button label={t('verification.camera.retake')} variant="outline" onPress={onRetake} />
-      <Button label={t('verification.camera.usePhoto')} onPress={onAccept} />
+      <Button
+        label={t('verification.camera.retake')}
+        variant="outline"
+        onPress={() => onChange(null)}
+      />
+      <Button label={t('verification.camera.usePhoto')} onPress={onContinue} />
     </ButtonRow>
   );
 
@@ -23,7 +27,7 @@ export function CapturePreview({ layout, capture, instruction, onRetake, onAccep
       <CaptureFrame aspectRatio={capture.width / capture.height}>
         <PrivateImage uri={capture.uri} label={layout.title} style={StyleSheet.absoluteFill} />
       </CaptureFrame>
-      <Instruction {...instruction} />
+      <Instruction title={title} message={message} />
     </CameraLayout>
   );
 }

@@ -4,22 +4,18 @@ import { ID_ASPECT_RATIO } from './CaptureFrame';
 import { CapturePreview } from './CapturePreview';
 import { Viewfinder } from './Viewfinder';
 
-export function IdStep({ documentType, capture, onChange, onBack, onContinue }) {
+export function IdStep({ documentType, onBack, ...captureProps }) {
   const { t } = useTranslation();
+  const { capture, onChange } = captureProps;
   const layout = { title: t('verification.id.title'), step: 1, onBack };
 
   if (capture) {
-    const instruction = {
-      title: t('verification.id.checkTitle'),
-      message: t('verification.id.checkMessage'),
-    };
     return (
       <CapturePreview
+        {...captureProps}
         layout={layout}
-        capture={capture}
-        instruction={instruction}
-        onRetake={() => onChange(null)}
-        onAccept={onContinue}
+        title={t('verification.id.checkTitle')}
+        message={t('verification.id.checkMessage')}
       />
     );
   }

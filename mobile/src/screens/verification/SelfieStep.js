@@ -34,22 +34,18 @@ function PoseViewfinder({ layout, onCapture }) {
   );
 }
 
-export function SelfieStep({ capture, onChange, onBack, onContinue }) {
+export function SelfieStep({ onBack, ...captureProps }) {
   const { t } = useTranslation();
+  const { capture, onChange } = captureProps;
   const layout = { title: t('verification.selfie.title'), step: 2, onBack };
   if (!capture) return <PoseViewfinder layout={layout} onCapture={onChange} />;
 
-  const instruction = {
-    title: t('verification.selfie.checkTitle'),
-    message: t(`verification.pose.${capture.pose.code}`),
-  };
   return (
     <CapturePreview
+      {...captureProps}
       layout={layout}
-      capture={capture}
-      instruction={instruction}
-      onRetake={() => onChange(null)}
-      onAccept={onContinue}
+      title={t('verification.selfie.checkTitle')}
+      message={t(`verification.pose.${capture.pose.code}`)}
     />
   );
 }

@@ -12,14 +12,18 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSession } from '../../contexts/SessionContext';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { getErrorCode } from '../../services/errors';
 import { createStyles } from '../../styles/createStyles';
 
 function CaptureTile({ capture, label, retakeLabel, disabled, onRetake }) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
+  // Widths proportional to the aspect ratios give both pictures the same height, uncropped.
+  const aspectRatio = capture.width / capture.height;
   return (
-    <View style={styles.tile}>
-      <PrivateImage uri={capture.uri} label={label} style={styles.image} />
+    <View style={!isCompact && { flex: aspectRatio }}>
+      <PrivateImage uri={capture.uri} label={label} style={[styles.image, { aspectRatio }]} />
       <Button
         label={retakeLabel}
         variant="text"
@@ -66,6 +70,7 @@ export function SendStep({
   const { formatCalendarDate } = useDateFormat();
   const { profile } = useSession();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const isSending = submission.isPending;
 
   return (
@@ -85,7 +90,7 @@ export function SendStep({
         />
       }
     >
-      <View style={styles.tiles}>
+      <View style={[styles.tiles, !isCompact && styles.row]}>
         <CaptureTile
           capture={draft.idImage}
           label={t('verification.id.title')}
@@ -121,7 +126,7 @@ export function SendStep({
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  tiles: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1 },
-  image: { aspectRatio: 1, borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
+  tiles: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  image: { borderRadius: radii.input, backgroundColor: colors.surfaceMuted },
 }));

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { ArchFrame } from '../../components/ArchFrame';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../styles/createStyles';
 import { useTheme } from '../../styles/ThemeProvider';
+import { Instruction } from './Instruction';
 
 export function StatusHero({ icon, tone = 'secondary', title, message }) {
   const { tones } = useTheme();
@@ -17,12 +17,7 @@ export function StatusHero({ icon, tone = 'secondary', title, message }) {
       <ArchFrame width={128 * archScale} height={156 * archScale} tone={tone} style={styles.arch}>
         <Icon name={icon} size={58 * archScale} color={tones[tone].foreground} />
       </ArchFrame>
-      <Text variant="title" role="heading" align="center" aria-live="polite">
-        {title}
-      </Text>
-      <Text variant="secondary" align="center">
-        {message}
-      </Text>
+      <Instruction title={title} titleVariant="title" message={message} />
     </View>
   );
 }
