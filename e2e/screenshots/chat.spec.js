@@ -121,10 +121,7 @@ test('long history and long text', async ({ backend, openApp }) => {
   await captureScreen(page, 'chat-scrolled-back');
 });
 
-test('offline without saved messages, deleted peer and ended conversation', async ({
-  backend,
-  openApp,
-}) => {
+test('offline, deleted peer and ended conversation', async ({ backend, openApp }) => {
   const { member, peer } = await createChatMembers(backend);
   await addHikingHistory(backend, member, peer);
   const page = await openApp({ account: member });
@@ -134,7 +131,7 @@ test('offline without saved messages, deleted peer and ended conversation', asyn
   await page.context().setOffline(true);
   await captureScreen(page, 'chat-list-offline');
   await row.click();
-  await captureScreen(page, 'chat-offline-not-saved');
+  await captureScreen(page, 'chat-offline');
 
   await backend.updateMember(peer, { status: 'deleted' });
   await page.context().setOffline(false);

@@ -9,6 +9,7 @@ import {
   test,
   VARIANTS,
 } from '../support/index.js';
+import { pressButton, waitForText } from '../support/pageActions.js';
 
 const JAIN_FIELDS = { tradition: 'jain', community: 'Gujarati', languages: ['gu', 'en'] };
 const MAN_FIELDS = { gender: 'man', seeking: ['woman'], birthDate: '1995-03-21' };
@@ -57,19 +58,15 @@ async function createScenario(backend, viewerFields) {
   return { account, peers, ...createDiscoveryFixtures(backend) };
 }
 
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
-
 async function filterByOwnCity(page, t = getTranslator(VARIANTS.default)) {
-  await clickButton(page, t('discover.filters.title'));
+  await pressButton(page, t('discover.filters.title'));
   await page.getByRole('switch', { name: t('discover.filters.myCityOnly') }).click();
-  await clickButton(page, t('discover.filters.apply'));
+  await pressButton(page, t('discover.filters.apply'));
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 async function captureWhenVisible(page, text, name, options) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await waitForText(page, text);
   await captureScreen(page, name, options);
 }
 
@@ -82,27 +79,30 @@ for (const variant of MAIN_VARIANTS) {
 
     await filterByOwnCity(page, t);
     await captureWhenVisible(page, 'Rohan', 'discover-list');
-    await clickButton(page, t('discover.filters.titleWithCount', { activeCount: 1 }));
+    await pressButton(page, t('discover.filters.titleWithCount', { activeCount: 1 }));
     await captureWhenVisible(page, t('discover.filters.distance'), 'discover-filters');
-    await clickButton(page, t('discover.filters.apply'));
+    await pressButton(page, t('discover.filters.apply'));
 
-    await clickButton(page, /^Rohan/);
+    await pressButton(page, /^Rohan/);
     await captureWhenVisible(page, t('compatibility.caption'), 'discover-profile');
     await page.getByText(t('profileDetail.sharedTags')).scrollIntoViewIfNeeded();
     await captureScreen(page, 'discover-profile-facts');
-    await clickButton(page, t('common.back'));
+    await pressButton(page, t('common.back'));
 
     await page.getByRole('button', { name: t('myCity.title'), exact: true }).click();
     await captureWhenVisible(page, t('myCity.peopleCaption'), 'discover-my-city');
-    await clickButton(page, t('common.back'));
+    await pressButton(page, t('common.back'));
 
-    await clickButton(page, t('common.inbox'));
+    await pressButton(page, t('common.inbox'));
     await captureWhenVisible(page, t('notifications.type.interestReceived'), 'inbox-unread');
-    await clickButton(page, t('common.back'));
+    await pressButton(page, t('common.back'));
 
     await page.getByRole('tab', { name: t('tabs.interests') }).click();
     await captureWhenVisible(page, t('interests.accept'), 'interests-received');
-    await clickButton(page, t('interests.accept'));
+    await page
+      .getByRole('button', { name: t('interests.accept') })
+      .first()
+      .click();
     await expect(page.getByRole('button', { name: t('match.openChat') }).locator('..')).toHaveCSS(
       'opacity',
       '1'
@@ -117,7 +117,7 @@ test('Discover states', async ({ backend, openApp }) => {
   await filterByOwnCity(page);
   await captureWhenVisible(page, 'Rohan', 'discover-unverified');
 
-  await clickButton(page, 'Filters');
+  await pressButton(page, /^Filters/);
   const thumb = page.getByRole('slider', { name: 'Oldest age' });
   await thumb.hover();
   await page.mouse.down();
@@ -126,7 +126,7 @@ test('Discover states', async ({ backend, openApp }) => {
   await expect(thumb).toHaveAttribute('aria-valuenow', '18');
   await captureQueryStates(page, 'discover', {
     operationName: 'discoverProfiles',
-    openScreen: () => clickButton(page, 'Show people'),
+    openScreen: () => pressButton(page, 'Show people'),
   });
   await captureWhenVisible(page, 'No one matches these filters yet', 'discover-empty');
   await page.context().setOffline(true);
@@ -142,25 +142,25 @@ test('Profile Detail states', async ({ backend, openApp }) => {
 
   await captureQueryStates(page, 'discover-profile', {
     operationName: 'getProfile',
-    openScreen: () => clickButton(page, /^Rohan/),
+    openScreen: () => pressButton(page, /^Rohan/),
   });
-  await clickButton(page, 'Send interest');
+  await pressButton(page, 'Send interest');
   await captureWhenVisible(page, 'Waiting for Rohan', 'discover-profile-sent');
-  await clickButton(page, 'Open photo 1');
+  await pressButton(page, 'Open photo 1');
   await captureScreen(page, 'discover-profile-viewer');
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
 
-  await clickButton(page, /^Harpreet/);
+  await pressButton(page, /^Harpreet/);
   await captureWhenVisible(page, 'Harpreet would like to talk', 'discover-profile-received');
-  await clickButton(page, 'Decline');
+  await pressButton(page, 'Decline');
   await captureWhenVisible(page, 'Decline Harpreet?', 'interests-decline');
-  await clickButton(page, 'Yes, decline');
+  await pressButton(page, 'Yes, decline');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
   await backend.updateMember(kasun, { isPaused: true });
-  await clickButton(page, /^Kasun/);
+  await pressButton(page, /^Kasun/);
   await captureWhenVisible(page, 'This profile isn’t available', 'discover-profile-unavailable');
 });
 
@@ -215,8 +215,8 @@ test('own profile preview', async ({ backend, openApp }) => {
   const account = await createPortraitMember(backend, 'woman-01', JAIN_FIELDS);
   const page = await openApp({ account });
 
-  await clickButton(page, 'Profile and settings');
-  await clickButton(page, t('settings.privacy.previewProfile'));
+  await pressButton(page, 'Profile and settings');
+  await pressButton(page, t('settings.privacy.previewProfile'));
   await captureWhenVisible(page, t('profileDetail.notice.self'), 'discover-profile-preview');
 });
 

@@ -1,5 +1,7 @@
 import { createPortraitMember, createPortraitPhoto } from '../../dev/fixtures/media.js';
 import { captureScreen, expect, getTranslator, MAIN_VARIANTS, test } from '../support/index.js';
+import { pressButton, waitForText } from '../support/pageActions.js';
+import { denyPhotoLibrary } from '../support/specimenCamera.js';
 
 const PROFILE = {
   seeking: ['man'],
@@ -39,23 +41,30 @@ for (const variant of MAIN_VARIANTS) {
 test('profile editing states', async ({ backend, openApp }) => {
   const account = await createPortraitMember(backend, 'woman-01', { ...PROFILE, photoCount: 3 });
   const page = await openEditProfile(openApp, { account });
-  const clickButton = name => page.getByRole('button', { name }).click();
 
-  await clickButton('Change your photos');
-  await clickButton('Photo 3');
+  await pressButton(page, 'Change your photos');
+  await pressButton(page, 'Photo 3');
   await captureScreen(page, 'profile-state-photo-actions');
-  await clickButton('Delete photo');
+  await pressButton(page, 'Delete photo');
   await captureScreen(page, 'profile-state-photo-delete');
-  await clickButton('Cancel');
-  await clickButton('Back');
+  await pressButton(page, 'Cancel');
 
-  await clickButton('Name, birth date and gender');
+  const t = getTranslator();
+  await denyPhotoLibrary(page);
+  await pressButton(page, t('photos.add'));
+  await captureScreen(page, 'profile-state-photo-source');
+  await pressButton(page, t('photos.chooseFromLibrary'));
+  await waitForText(page, t('errors.PHOTO_LIBRARY_DENIED'));
+  await captureScreen(page, 'profile-state-photo-access-denied');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Name, birth date and gender');
   await page.getByRole('textbox', { name: 'First name' }).fill('Anju');
   await captureScreen(page, 'profile-state-identity');
-  await clickButton('Save');
+  await pressButton(page, 'Save');
   await captureScreen(page, 'profile-state-identity-warning');
-  await clickButton('Cancel');
-  await clickButton('Back');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await captureScreen(page, 'profile-state-unsaved');
 });
 

@@ -2,4 +2,4 @@ export { expect } from '@playwright/test';
 export { readSignInCode } from '../../dev/stack/mailInbox.js';
 export { captureScreen } from './captureScreen.js';
 export { test } from './test.js';
-export { getTranslator, MAIN_VARIANTS, VARIANTS } from './variants.js';
+export { getTranslator, LANGUAGE_VARIANTS, MAIN_VARIANTS, VARIANTS } from './variants.js';

@@ -50,3 +50,15 @@ export function failCameraMount(page) {
         : Promise.reject(new DOMException('Could not start video source', 'NotReadableError'));
   });
 }
+
+/** Makes the photo picker of `page` fail as it does on a phone that denies library access. */
+export function denyPhotoLibrary(page) {
+  // A browser has no such permission. The picker opens by dispatching a click on a file input.
+  return page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw Object.assign(new Error('photo library access denied'), {
+        code: 'PHOTO_LIBRARY_DENIED',
+      });
+    };
+  });
+}

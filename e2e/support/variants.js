@@ -28,6 +28,14 @@ export const VARIANTS = {
 
 export const MAIN_VARIANTS = Object.values(VARIANTS);
 
+/** The remaining languages, and the widest script with large text. */
+export const LANGUAGE_VARIANTS = [
+  { ...DEFAULT_VARIANT, name: 'hindi', languageCode: 'hi', locale: 'hi-IN' },
+  { ...DEFAULT_VARIANT, name: 'punjabi', languageCode: 'pa', locale: 'pa-IN' },
+  { ...DEFAULT_VARIANT, name: 'sinhala', languageCode: 'si', locale: 'si-LK' },
+  { ...VARIANTS.largeText, name: 'tamil-large-text', languageCode: 'ta', locale: 'ta-IN' },
+];
+
 function readCatalog(languageCode) {
   const catalogPath = path.join(REPOSITORY_ROOT, `mobile/src/locales/${languageCode}.json`);
   return { translation: JSON.parse(readFileSync(catalogPath, 'utf8')) };
