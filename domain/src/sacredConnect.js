@@ -1,6 +1,7 @@
 // The state of a Sacred Connect pair, and what each of the two may know of it.
 
 export const SACRED_ACTIONS = ['connect', 'skip', 'reveal', 'retract'];
+export const OTHER_SIDE = { a: 'b', b: 'a' };
 
 /** Returns 'a' or 'b', the prefix of the fields of `candidate` that belong to `userId`. */
 export function getSide(candidate, userId) {
@@ -42,4 +43,20 @@ export function applySacredAction(candidate, side, action) {
   const changed = { ...candidate, ...getSideChanges(getCardState(candidate, side), side, action) };
   const state = getPairState(changed);
   return { ...changed, state, wasMutual: candidate.wasMutual || state === 'mutual' };
+}
+
+/** Returns `candidate` closed for good, without a card on either side. */
+export function closePair(candidate) {
+  return applySacredAction(applySacredAction(candidate, 'a', 'skip'), 'b', 'skip');
+}
+
+/**
+ * Returns `candidate` closed for good after `blockerSide` has blocked the other's profile. A card
+ * that the blocker already holds stays, as after a skip by the other side: its removal would show
+ * the blocker whose card it was.
+ */
+export function applyProfileBlock(candidate, blockerSide) {
+  return candidate[`${blockerSide}CardId`]
+    ? applySacredAction(candidate, OTHER_SIDE[blockerSide], 'skip')
+    : closePair(candidate);
 }

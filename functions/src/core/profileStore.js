@@ -6,6 +6,13 @@ export async function readProfile(transaction, { db }, userId) {
   return snapshot.data() ?? null;
 }
 
+/** Returns a Map from each of `userIds` to its profile as of `transaction`, or to undefined. */
+export async function readProfilesById(transaction, { db }, userIds) {
+  const refs = [...new Set(userIds)].map(userId => db.doc(`profiles/${userId}`));
+  const snapshots = await transaction.getAll(...refs);
+  return new Map(snapshots.map(snapshot => [snapshot.id, snapshot.data()]));
+}
+
 /** Returns the profile, or null, of each of `userIds`, in one round trip. */
 export async function loadProfiles({ db }, userIds) {
   if (userIds.length === 0) return [];

@@ -89,11 +89,11 @@ export function projectFamilyCard(context, profile, seekerProfile) {
 }
 
 /** For Sacred Connect: coarse enough that a card cannot be matched with a Discover card. */
-export function projectAnonymousCard(context, profile, viewerProfile) {
+export function projectAnonymousCard(context, profile, compatibility) {
   const rangeStart = Math.floor(getProfileAge(context, profile) / 5) * 5;
   return {
     tradition: profile.tradition,
     ageRange: { min: Math.max(rangeStart, 18), max: rangeStart + 4 },
-    compatibility: Math.round(calculateCompatibility(viewerProfile, profile).total / 10) * 10,
+    compatibility: Math.round(compatibility / 10) * 10,
   };
 }

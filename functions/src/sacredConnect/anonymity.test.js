@@ -9,7 +9,7 @@ import {
   respondToCard,
   writeSacredCheckIn,
 } from '@toran/dev/fixtures/sacredConnect';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 const backend = useTestBackend();
 
@@ -80,6 +80,14 @@ describe('anonymity', () => {
     }
   );
 
+  test("the viewer's own edits do not change a card's compatibility", async () => {
+    const { viewer } = await createSacredPair(backend);
+
+    await backend.updateMember(viewer, { diet: 'non_veg' });
+
+    expect(await listCards(backend, viewer)).toMatchObject([{ compatibility: 90 }]);
+  });
+
   test('a card is issued even when the other has already skipped', async () => {
     const [viewer, peer] = await Promise.all([backend.createMember(), backend.createMember()]);
     await Promise.all(
@@ -133,19 +141,105 @@ describe('reports and blocks', () => {
     expect(JSON.stringify(exportedData)).not.toMatch(new RegExp(`${peer.userId}|Rohan`));
   });
 
-  test('unblocking a member restores neither card', async () => {
-    const { viewer, peer } = await createMutualPair(backend);
-    await backend.callOperation(viewer, 'blockMember', { userId: peer.userId });
+  test("a card block also removes the other's card", async () => {
+    const { viewer, peer } = await createSacredPair(backend);
 
-    await backend.callOperation(viewer, 'unblockMember', { userId: peer.userId });
+    await reportAndBlock(viewer);
 
     expect([await findCards(backend, viewer), await findCards(backend, peer)]).toEqual([[], []]);
   });
+});
 
-  test('a member block removes both cards', async () => {
+describe('a profile block', () => {
+  function blockMember(blocker, { userId }) {
+    return backend.callOperation(blocker, 'blockMember', { userId });
+  }
+
+  function unblockMember(blocker, { userId }) {
+    return backend.callOperation(blocker, 'unblockMember', { userId });
+  }
+
+  test.each([
+    ['new', createSacredPair],
+    ['mutual', createMutualPair],
+  ])('changes nothing for the blocker of a %s card', async (_state, createPair) => {
+    const { viewer, peer } = await createPair(backend);
+    const stateBefore = await recordObservableState(viewer);
+
+    await blockMember(viewer, peer);
+
+    expect(await recordObservableState(viewer)).toEqual(stateBefore);
+  });
+
+  test("leaves a card that returns with the blocker's other cards after a pause", async () => {
+    const { viewer, peer } = await createSacredPair(backend);
+    await blockMember(viewer, peer);
+    await backend.updateMember(viewer, { isPaused: true });
+
+    await backend.updateMember(viewer, { isPaused: false });
+
+    expect(await listCards(backend, viewer)).toMatchObject([{ state: 'new' }]);
+  });
+
+  test("removes the blocked member's card, also after an unblock", async () => {
     const { viewer, peer } = await createMutualPair(backend);
+    await blockMember(viewer, peer);
 
-    await backend.callOperation(viewer, 'blockMember', { userId: peer.userId });
+    await unblockMember(viewer, peer);
+
+    expect(await findCards(backend, peer)).toEqual([]);
+  });
+
+  test('keeps a connect by the blocked member from becoming mutual', async () => {
+    const { viewer, peer } = await createSacredPair(backend);
+    await respondToCard(backend, peer, 'connect');
+    await blockMember(viewer, peer);
+
+    await respondToCard(backend, viewer, 'connect');
+
+    expect(await listCards(backend, viewer)).toMatchObject([{ state: 'waiting' }]);
+  });
+
+  test('keeps a reveal by the blocked member from matching, also after an unblock', async () => {
+    const { viewer, peer } = await createMutualPair(backend);
+    await respondToCard(backend, peer, 'reveal');
+    await blockMember(viewer, peer);
+    await unblockMember(viewer, peer);
+
+    await respondToCard(backend, viewer, 'reveal');
+
+    expect(await listCards(backend, viewer)).toMatchObject([{ state: 'revealSent', userId: null }]);
+  });
+
+  test.each(['viewer', 'peer'])(
+    'by the %s prevents the match before its handlers have run',
+    async blockerName => {
+      const { viewer, peer, pairId } = await createMutualPair(backend);
+      await respondToCard(backend, peer, 'reveal');
+      vi.spyOn(backend.lifecycle, 'handleBlockChange').mockResolvedValueOnce();
+      await (blockerName === 'viewer' ? blockMember(viewer, peer) : blockMember(peer, viewer));
+
+      await respondToCard(backend, viewer, 'reveal');
+
+      expect(await backend.getDocument(`matches/${pairId}`)).toBeNull();
+    }
+  );
+
+  test('before any card lets none appear, also after an unblock', async () => {
+    const [viewer, peer] = await Promise.all([backend.createMember(), backend.createMember()]);
+    await blockMember(viewer, peer);
+    await unblockMember(viewer, peer);
+
+    await introduceMembers(backend, [viewer, peer]);
+
+    expect([await listCards(backend, viewer), await listCards(backend, peer)]).toEqual([[], []]);
+  });
+
+  test('after both revealed removes both cards', async () => {
+    const { viewer, peer } = await createMutualPair(backend);
+    for (const member of [viewer, peer]) await respondToCard(backend, member, 'reveal');
+
+    await blockMember(viewer, peer);
 
     expect([await listCards(backend, viewer), await listCards(backend, peer)]).toEqual([[], []]);
   });

@@ -1,6 +1,6 @@
 import { getPeerId } from '@toran/domain/pairId';
 import { reportInputSchema } from '@toran/domain/reports';
-import { applySacredAction, getSide, SACRED_ACTIONS } from '@toran/domain/sacredConnect';
+import { applySacredAction, closePair, getSide, SACRED_ACTIONS } from '@toran/domain/sacredConnect';
 import { documentIdSchema } from '@toran/domain/schemas';
 import { z } from 'zod';
 
@@ -12,8 +12,8 @@ import { createSignature } from '../core/signing.js';
 import { createReport } from '../moderation/createReport.js';
 import { queueNotification } from '../notifications/queueNotification.js';
 import { REPORT_RATE_LIMIT } from '../safety/submitReport.js';
-import { writePair } from './cards.js';
-import { createCardUnavailableError, findCardUserIds, readPair } from './pairs.js';
+import { writePairs } from './cards.js';
+import { createCardUnavailableError, findCardUserIds, readPairs } from './pairs.js';
 
 async function getCardUserIds(context, cardId) {
   const userIds = await findCardUserIds(context, cardId);
@@ -24,13 +24,16 @@ async function getCardUserIds(context, cardId) {
 /** Applies the caller's action, and returns false if the pair was no longer available. */
 function runAction(context, userIds, action) {
   return context.db.runTransaction(async transaction => {
-    const pair = await readPair(transaction, context, userIds);
+    const [pair] = await readPairs(transaction, context, [userIds]);
+    // An account deletion has removed the candidate since the card was looked up.
+    if (!pair.storedCandidate) return false;
+
     const previous = pair.candidate;
     const isAllowed = pair.isAvailable || action === 'skip';
     const candidate = isAllowed
       ? applySacredAction(previous, getSide(previous, context.userId), action)
       : previous;
-    await writePair(transaction, context, { ...pair, candidate });
+    await writePairs(transaction, context, [{ ...pair, candidate }]);
 
     if (candidate.wasMutual && !previous.wasMutual) {
       const recipientId = getPeerId(userIds, context.userId);
@@ -47,6 +50,14 @@ function runAction(context, userIds, action) {
   });
 }
 
+function blockCard(context, userIds) {
+  return context.db.runTransaction(async transaction => {
+    const [pair] = await readPairs(transaction, context, [userIds]);
+    if (!pair.storedCandidate) return;
+    await writePairs(transaction, context, [{ ...pair, candidate: closePair(pair.candidate) }]);
+  });
+}
+
 /** The response is always empty; the caller learns the result from their own card. */
 export const respondToSacredCard = {
   accessLevel: ACCESS_LEVEL.VERIFIED,
@@ -58,7 +69,7 @@ export const respondToSacredCard = {
   },
 };
 
-/** A card block closes the pair for good and has no other effect, which would identify the person. */
+/** A card block removes both cards for good. Any other effect would identify the person. */
 export const reportSacredCard = {
   accessLevel: ACCESS_LEVEL.MEMBER,
   inputSchema: reportInputSchema.extend({ cardId: documentIdSchema }),
@@ -84,6 +95,6 @@ export const reportSacredCard = {
         source: 'sacred',
       });
     });
-    if (shouldBlock) await runAction(context, userIds, 'skip');
+    if (shouldBlock) await blockCard(context, userIds);
   },
 };

@@ -1,16 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { createPairId } from '@toran/domain/pairId';
-import { getCardState } from '@toran/domain/sacredConnect';
+import { getCardState, OTHER_SIDE } from '@toran/domain/sacredConnect';
 
+import { processInChunks } from '../core/processInChunks.js';
 import { getApprovedPhotos, projectAnonymousCard } from '../core/projections.js';
 import { BLURRED_PHOTO_SIZE, getVariantPath } from '../media/photoObjects.js';
-import { readPair } from './pairs.js';
-import { processEach } from '../core/processEach.js';
-import { splitIntoChunks } from '../core/batches.js';
-
-const OTHER_SIDE = { a: 'b', b: 'a' };
-const SYNC_CONCURRENCY = 10;
+import { readPairs } from './pairs.js';
 
 // The image is inlined, because its URL would hold the photo's path.
 async function loadBlurredPhotoUri(context, profile) {
@@ -20,78 +16,88 @@ async function loadBlurredPhotoUri(context, profile) {
   return buffer && `data:image/jpeg;base64,${buffer.toString('base64')}`;
 }
 
-async function createCard(context, { candidate, profiles, isAvailable }, side) {
+/** Returns the sides of `candidate` that have been issued a card. */
+function listIssuedSides(candidate) {
+  return ['a', 'b'].filter(side => candidate[`${side}CardId`]);
+}
+
+/** Returns `{ ref, content, shownProfile }` for one side; the last two are null without a card. */
+function describeCard(context, { candidate, profiles, isAvailable }, side) {
+  const ref = context.db.doc(`sacredCards/${candidate[`${side}CardId`]}`);
   const state = getCardState(candidate, side);
-  if (!isAvailable || !state) return null;
+  if (!isAvailable || !state) return { ref, content: null, shownProfile: null };
 
-  const [viewer, other] = [profiles[side], profiles[OTHER_SIDE[side]]];
-  return {
-    viewerId: viewer.userId,
+  const shownProfile = profiles[OTHER_SIDE[side]];
+  const content = {
+    viewerId: profiles[side].userId,
     state,
-    ...projectAnonymousCard(context, other, viewer),
-    blurredPhotoUri: await loadBlurredPhotoUri(context, other),
+    ...projectAnonymousCard(context, shownProfile, candidate[`${side}Compatibility`]),
     matchId: state === 'revealed' ? createPairId(...candidate.userIds) : null,
-    userId: state === 'revealed' ? other.userId : null,
+    userId: state === 'revealed' ? shownProfile.userId : null,
   };
+  return { ref, content, shownProfile };
 }
 
-/** Returns a function that brings one side's card up to date, or null if it already is. */
-async function planCardWrite(transaction, context, pair, side) {
-  const cardId = pair.candidate[`${side}CardId`];
-  if (!cardId) return null;
+/** Returns a Map from each profile that `cards` show to its blurred photo. */
+async function loadBlurredPhotoUris(context, cards) {
+  const profiles = [...new Set(cards.map(card => card.shownProfile).filter(Boolean))];
+  const uris = await Promise.all(profiles.map(profile => loadBlurredPhotoUri(context, profile)));
+  return new Map(profiles.map((profile, index) => [profile, uris[index]]));
+}
 
-  const ref = context.db.doc(`sacredCards/${cardId}`);
-  const [snapshot, content] = await Promise.all([
-    transaction.get(ref),
-    createCard(context, pair, side),
+async function writeCards(transaction, context, cards) {
+  if (cards.length === 0) return;
+  const [snapshots, uriByProfile] = await Promise.all([
+    transaction.getAll(...cards.map(card => card.ref)),
+    loadBlurredPhotoUris(context, cards),
   ]);
-  const card = content && {
-    ...content,
-    createdAt: snapshot.get('createdAt') ?? context.clock.getTime(),
-  };
-  // An identical write is skipped, since its timing could signal the other side's action.
-  if (isDeepStrictEqual(card, snapshot.data() ?? null)) return null;
-  return () => (card ? transaction.set(ref, card) : transaction.delete(ref));
+  cards.forEach(({ ref, content, shownProfile }, index) => {
+    const storedCard = snapshots[index].data() ?? null;
+    const card = content && {
+      ...content,
+      blurredPhotoUri: uriByProfile.get(shownProfile),
+      createdAt: storedCard?.createdAt ?? context.clock.getTime(),
+    };
+    // An identical write is skipped, since its timing could signal the other side's action.
+    if (isDeepStrictEqual(card, storedCard)) return;
+    if (card) transaction.set(ref, card);
+    else transaction.delete(ref);
+  });
 }
 
-/** Writes the pair's candidate and both cards. It reads first, so call it before any other write. */
-export async function writePair(transaction, context, pair) {
-  const { ref, candidate, sharedPlace } = pair;
-  const cardWrites = await Promise.all(
-    ['a', 'b'].map(side => planCardWrite(transaction, context, pair, side))
-  );
-  cardWrites.forEach(writeCard => writeCard?.());
-
-  const hasOpenSide = ['a', 'b'].some(
-    side => candidate[`${side}CardId`] && getCardState(candidate, side)
-  );
+function writeCandidate(transaction, { ref, candidate, storedCandidate, sharedPlace }) {
+  const hasOpenSide = listIssuedSides(candidate).some(side => getCardState(candidate, side));
   const needsSharedPlace = hasOpenSide && !candidate.wasMutual;
-  transaction.set(ref, {
+  const nextCandidate = {
     ...candidate,
-    placeId: sharedPlace?.placeId ?? candidate.placeId,
+    placeId: (hasOpenSide && sharedPlace?.placeId) || candidate.placeId,
     hasOpenSide,
     recheckAt: needsSharedPlace ? (sharedPlace?.expiresAt ?? null) : null,
-  });
-}
-
-/** Updates the cards of a pair that has a candidate, after applying `changeCandidate` to it. */
-export function syncPair(context, candidateRef, changeCandidate = same => same) {
-  return context.db.runTransaction(async transaction => {
-    const userIds = (await transaction.get(candidateRef)).get('userIds');
-    if (!userIds) return;
-
-    const pair = await readPair(transaction, context, userIds);
-    await writePair(transaction, context, { ...pair, candidate: changeCandidate(pair.candidate) });
-  });
-}
-
-export async function syncPairs(context, query) {
-  const { docs } = await query.select().get();
-  const syncChunk = async chunk => {
-    const promises = chunk.map(({ ref }) => syncPair(context, ref));
-    // A function loses its CPU when it returns, so a failure waits for the rest of the chunk.
-    await Promise.allSettled(promises);
-    await Promise.all(promises);
   };
-  await processEach(splitIntoChunks(docs, SYNC_CONCURRENCY), syncChunk);
+  if (!isDeepStrictEqual(nextCandidate, storedCandidate)) transaction.set(ref, nextCandidate);
+}
+
+/** Writes each pair's candidate and cards. It reads first, so call it before any other write. */
+export async function writePairs(transaction, context, pairs) {
+  const cards = pairs.flatMap(pair =>
+    listIssuedSides(pair.candidate).map(side => describeCard(context, pair, side))
+  );
+  await writeCards(transaction, context, cards);
+  pairs.forEach(pair => writeCandidate(transaction, pair));
+}
+
+/** Updates, in one transaction, the cards of those of `userIdPairs` that have a candidate. */
+export function syncPairs(context, userIdPairs) {
+  return context.db.runTransaction(async transaction => {
+    const pairs = await readPairs(transaction, context, userIdPairs);
+    const storedPairs = pairs.filter(pair => pair.storedCandidate);
+    await writePairs(transaction, context, storedPairs);
+  });
+}
+
+/** Updates the cards of each candidate of `query`. */
+export async function syncQueryResults(context, query) {
+  const { docs } = await query.select('userIds').get();
+  const userIdPairs = docs.map(snapshot => snapshot.get('userIds'));
+  await processInChunks(userIdPairs, chunk => syncPairs(context, chunk));
 }

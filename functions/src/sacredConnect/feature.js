@@ -1,13 +1,13 @@
 import * as cardOperations from './cardOperations.js';
-import { syncPairs } from './cards.js';
+import { syncQueryResults } from './cards.js';
 import { findSacredCards } from './findSacredCards.js';
 import * as lifecycle from './lifecycle.js';
 
-const EXPIRY_BATCH_SIZE = 500;
+const EXPIRY_BATCH_SIZE = 5000;
 
 function removeExpiredCards(context) {
   const candidates = context.db.collection('sacredCandidates');
-  return syncPairs(
+  return syncQueryResults(
     context,
     candidates.where('recheckAt', '<=', context.clock.getTime()).limit(EXPIRY_BATCH_SIZE)
   );

@@ -1,5 +1,6 @@
+import { calculateCompatibility } from '@toran/domain/compatibility';
 import { PAGE_SIZE } from '@toran/domain/limits';
-import { getSide } from '@toran/domain/sacredConnect';
+import { getCardState, getSide } from '@toran/domain/sacredConnect';
 import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -7,13 +8,13 @@ import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { loadProfiles } from '../core/profileStore.js';
 import { createRandomId } from '../core/randomId.js';
 import { decryptCursor, encryptCursor, encryptedCursorSchema } from '../core/cursor.js';
-import { writePair } from './cards.js';
+import { writePairs } from './cards.js';
 import {
   areProfilesEligible,
   getCandidateRef,
   queryOptedInCheckIns,
   queryOwnCheckIns,
-  readPair,
+  readPairs,
 } from './pairs.js';
 
 const CURSOR_PURPOSE = 'sacredConnect';
@@ -36,7 +37,13 @@ async function loadVisitorPage(context, { placeIds, cursor }) {
   };
 }
 
-/** Returns the eligible visitors for whom the caller has never had a card. */
+// A skip by the other side does not prevent a card, since its absence would reveal the skip.
+function canIssueCard(candidate, userId) {
+  const side = getSide(candidate, userId);
+  return !candidate[`${side}CardId`] && getCardState(candidate, side) !== null;
+}
+
+/** Returns the eligible visitors for whom the caller has never had a card and may get one. */
 async function selectNewVisitorIds(context, visitorIds) {
   const { db, userId, profile } = context;
   const profiles = await loadProfiles(context, visitorIds);
@@ -50,18 +57,30 @@ async function selectNewVisitorIds(context, visitorIds) {
   );
   return eligibleIds.filter((id, index) => {
     const candidate = snapshots[index].data();
-    return !candidate?.[`${getSide(candidate, userId)}CardId`];
+    return !candidate || canIssueCard(candidate, userId);
   });
 }
 
-// The card is issued even if the other side has skipped, since its absence would reveal the skip.
-function issueCard(context, visitorId) {
-  return context.db.runTransaction(async transaction => {
-    const pair = await readPair(transaction, context, [context.userId, visitorId]);
-    const cardField = `${getSide(pair.candidate, context.userId)}CardId`;
-    if (!pair.isAvailable || pair.candidate[cardField]) return;
-    const candidate = { ...pair.candidate, [cardField]: createRandomId() };
-    await writePair(transaction, context, { ...pair, candidate });
+// The score is fixed here. If it followed the viewer's edits, each edit would test a guess about the
+// other's diet, habits or sign, and together they would identify the profile.
+function addCard(pair, userId) {
+  const side = getSide(pair.candidate, userId);
+  const candidate = {
+    ...pair.candidate,
+    [`${side}CardId`]: createRandomId(),
+    [`${side}Compatibility`]: calculateCompatibility(pair.profiles.a, pair.profiles.b).total,
+  };
+  return { ...pair, candidate };
+}
+
+function issueCards(context, visitorIds) {
+  const { db, userId } = context;
+  const userIdPairs = visitorIds.map(visitorId => [userId, visitorId]);
+  return db.runTransaction(async transaction => {
+    const pairs = (await readPairs(transaction, context, userIdPairs))
+      .filter(pair => pair.isAvailable && canIssueCard(pair.candidate, userId))
+      .map(pair => addCard(pair, userId));
+    await writePairs(transaction, context, pairs);
   });
 }
 
@@ -77,7 +96,7 @@ export const findSacredCards = {
 
     const { visitorIds, nextCursor } = await loadVisitorPage(context, { placeIds, cursor });
     const newVisitorIds = await selectNewVisitorIds(context, visitorIds);
-    await Promise.all(newVisitorIds.map(visitorId => issueCard(context, visitorId)));
+    if (newVisitorIds.length > 0) await issueCards(context, newVisitorIds);
     return { placeCount: placeIds.length, nextCursor };
   },
 };

@@ -1,10 +1,14 @@
 import { drainQuery } from '../core/batches.js';
 import { isChangeLimitedTo } from '../core/changedFields.js';
-import { syncPair, syncPairs } from './cards.js';
-import { getCandidateRef } from './pairs.js';
-import { applySacredAction } from '@toran/domain/sacredConnect';
+import { syncPairs, syncQueryResults, writePairs } from './cards.js';
+import { readPairs } from './pairs.js';
 
-const FIELDS_WITHOUT_CARD_EFFECT = ['bio', 'city', 'cityId', 'geoHash', 'showCity', 'showInPlaces'];
+// A card's compatibility is fixed when it is issued, so the fields of the score have no effect.
+const FIELDS_WITHOUT_CARD_EFFECT = [
+  ...['bio', 'city', 'cityId', 'geoHash', 'showCity', 'showInPlaces'],
+  ...['birthTime', 'birthCityId', 'birthPlace', 'zodiacSign', 'community', 'languages'],
+  ...['diet', 'drinks', 'smokes', 'lifestyleTags'],
+];
 
 function queryOpenPairs({ db }, userId) {
   return db
@@ -15,26 +19,28 @@ function queryOpenPairs({ db }, userId) {
 
 export async function handleProfileChange(context, { userId, changedFields }) {
   if (isChangeLimitedTo(FIELDS_WITHOUT_CARD_EFFECT, changedFields)) return;
-  await syncPairs(context, queryOpenPairs(context, userId));
+  await syncQueryResults(context, queryOpenPairs(context, userId));
 }
 
 // A mutual pair no longer depends on a shared check-in.
 export function handleCheckInChange(context, { userId }) {
-  return syncPairs(context, queryOpenPairs(context, userId).where('wasMutual', '==', false));
+  return syncQueryResults(context, queryOpenPairs(context, userId).where('wasMutual', '==', false));
 }
 
-function closePair(candidate) {
-  return applySacredAction(applySacredAction(candidate, 'a', 'skip'), 'b', 'skip');
-}
-
-// Closed for good: if an unblock restored the card, a block would identify its member at no cost.
+/**
+ * Stores the pair as the block has closed it, also if it has no card yet: a card that appeared after
+ * an unblock would identify its member.
+ */
 export async function handleBlockChange(context, { blockerId, blockedId, isBlocked }) {
   if (!isBlocked) return;
-  await syncPair(context, getCandidateRef(context, [blockerId, blockedId]), closePair);
+  await context.db.runTransaction(async transaction => {
+    const pairs = await readPairs(transaction, context, [[blockerId, blockedId]]);
+    await writePairs(transaction, context, pairs);
+  });
 }
 
 export function handleMatchEnd(context, { userIds }) {
-  return syncPair(context, getCandidateRef(context, userIds));
+  return syncPairs(context, [userIds]);
 }
 
 /** Exports the user's current cards. Skipped and blocked cards no longer exist. */
