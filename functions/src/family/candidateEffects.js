@@ -1,7 +1,8 @@
 import { redactProposal, removeVoter } from '@toran/domain/proposalState';
 
 import { isChangeLimitedTo } from '../core/changedFields.js';
-import { readProfile } from '../core/profileStore.js';
+import { processInChunks } from '../core/processInChunks.js';
+import { readProfilesById } from '../core/profileStore.js';
 import { isCandidateAvailable } from './availability.js';
 import { queryGroupsOfUser } from './groupStore.js';
 import { deleteMarker } from './markerStore.js';
@@ -36,24 +37,36 @@ export function unlinkCandidate(context, proposalId) {
 }
 
 /** Updates `isAvailable`, and raises `cardVersion` so that open screens fetch the card again. */
-function refreshCard(context, proposalId) {
-  return context.db.runTransaction(async transaction => {
-    const proposal = await readProposal(transaction, context, proposalId);
-    if (proposal?.status !== 'open') return;
-    const [candidateUserId] = await readCandidateIds(transaction, context, [proposal]);
-    if (!candidateUserId) return;
+function refreshCard(transaction, context, proposal, isAvailable) {
+  // An unavailable card has no visible change, and a write would show that the account is in use.
+  if (!isAvailable && !proposal.isAvailable) return;
+  updateOpenProposal(transaction, context, proposal, open => ({
+    ...open,
+    isAvailable,
+    cardVersion: open.cardVersion + Number(isAvailable),
+  }));
+}
 
-    const isAvailable = isCandidateAvailable(
-      await readProfile(transaction, context, candidateUserId),
-      await readProfile(transaction, context, proposal.ownerUserId)
+function refreshCards(context, proposalIds) {
+  return context.db.runTransaction(async transaction => {
+    const snapshots = await transaction.getAll(
+      ...proposalIds.map(id => getProposalRef(context, id))
     );
-    // An unavailable card has no visible change, and a write would show that the account is in use.
-    if (!isAvailable && !proposal.isAvailable) return;
-    updateOpenProposal(transaction, context, proposal, open => ({
-      ...open,
-      isAvailable,
-      cardVersion: open.cardVersion + Number(isAvailable),
-    }));
+    const proposals = snapshots
+      .map(snapshot => snapshot.data())
+      .filter(proposal => proposal?.status === 'open');
+    if (proposals.length === 0) return;
+
+    const candidateIds = await readCandidateIds(transaction, context, proposals);
+    const userIds = [...candidateIds.filter(Boolean), ...proposals.map(open => open.ownerUserId)];
+    const profileById = await readProfilesById(transaction, context, userIds);
+    proposals.forEach((proposal, index) => {
+      const isAvailable = isCandidateAvailable(
+        profileById.get(candidateIds[index]),
+        profileById.get(proposal.ownerUserId)
+      );
+      refreshCard(transaction, context, proposal, isAvailable);
+    });
   }, CONTENDED_TRANSACTION_OPTIONS);
 }
 
@@ -68,25 +81,39 @@ export async function handleProfileChange(context, { userId, changedFields }) {
       .where('ownerUserId', '==', userId)
       .get(),
   ]);
-  for (const { id } of snapshots.flatMap(({ docs }) => docs)) {
-    await refreshCard(context, id);
-  }
+  const proposalIds = snapshots.flatMap(({ docs }) => docs.map(snapshot => snapshot.id));
+  await processInChunks(proposalIds, chunk => refreshCards(context, chunk));
+}
+
+/**
+ * Returns the ids of the open proposals about `candidateUserId` on which `voterId` votes. It starts
+ * from the voter's proposals, whose number is limited and tells the candidate nothing.
+ */
+async function loadVoterProposalIds(context, { voterId, candidateUserId }) {
+  const { docs } = await queryProposalsOfViewer(context, voterId)
+    .where('status', '==', 'open')
+    .get();
+  const linkRefs = docs
+    .filter(snapshot => snapshot.get('voterIds').includes(voterId))
+    .map(snapshot => getCandidateLinkRef(context, snapshot.id));
+  if (linkRefs.length === 0) return [];
+
+  const links = await context.db.getAll(...linkRefs);
+  return links.filter(link => link.get('candidateUserId') === candidateUserId).map(link => link.id);
 }
 
 /** Applies the effects of a block or an unmatch on `userId`, as seeker, voter and relative. */
 async function separateUser(context, { userId, otherUserId }) {
-  const [ownLinks, openLinks, groups] = await Promise.all([
+  const [ownLinks, voterProposalIds, groups] = await Promise.all([
     queryCandidateLinks(context, otherUserId).where('ownerUserId', '==', userId).get(),
-    queryCandidateLinks(context, otherUserId).where('closesAt', '>', context.clock.getTime()).get(),
+    loadVoterProposalIds(context, { voterId: userId, candidateUserId: otherUserId }),
     queryGroupsOfUser(context, userId).where('ownerUserId', '==', otherUserId).get(),
   ]);
   for (const { id } of ownLinks.docs) {
     await unlinkCandidate(context, id);
   }
-  for (const { id } of openLinks.docs) {
-    await updateProposalIfOpen(context, id, open =>
-      open.voterIds.includes(userId) ? removeVoter(open, userId) : open
-    );
+  for (const id of voterProposalIds) {
+    await updateProposalIfOpen(context, id, open => removeVoter(open, userId));
   }
   for (const { id } of groups.docs) {
     await leaveGroup(context, { groupId: id, userId });
