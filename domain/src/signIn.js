@@ -23,7 +23,7 @@ export const phoneInputSchema = z
 
 export const signInCodeSchema = z
   .string('invalidCode')
-  .overwrite(text => normalizeDigits(text).replace(/[\s-]/g, ''))
+  .overwrite(text => normalizeDigits(text).replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'invalidCode');
 
 export const passwordSchema = z

@@ -41,6 +41,13 @@ export function getMailRecipient({ config }, address) {
   return config.smsGatewayTemplate?.replace('{number}', address.slice(1)) ?? null;
 }
 
+/** Returns whether `address` is an e-mail address that the SMS gateway delivers to a phone. */
+export function isGatewayAddress({ config }, address) {
+  if (!config.smsGatewayTemplate) return false;
+  const [prefix, suffix] = config.smsGatewayTemplate.toLowerCase().split('{number}');
+  return address.startsWith(prefix) && address.endsWith(suffix);
+}
+
 /** Returns the `users` document, active or suspended, that has confirmed `address`, or null. */
 export async function findUserByAddress({ db }, address) {
   const { docs } = await db

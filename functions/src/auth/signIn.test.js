@@ -50,6 +50,7 @@ describe('sending a code', () => {
   test.each([
     ['a@example.test\r\nBcc: b@example.test', 'INVALID_EMAIL'],
     ['a@example.test, b@example.test', 'INVALID_EMAIL'],
+    ['447911123456@sms.toran.test', 'INVALID_EMAIL'],
     ['12345', 'INVALID_PHONE_NUMBER'],
   ])('refuses the address %j', async (address, code) => {
     await expect(requestCode(address, { regionCode: 'GB' })).rejects.toMatchObject({ code });
@@ -170,6 +171,15 @@ describe('verifying a code', () => {
     const digits = [...(await requestCode(email))].map(digit => '०१२३४५६७८९'[digit]);
 
     expect(await verifyCode(email, digits.toSpliced(3, 0, '-').join(''))).toBe(userId);
+  });
+
+  test('accepts a pasted code with an en dash and direction marks', async () => {
+    const { userId, email } = await backend.createAccount();
+    const code = await requestCode(email);
+
+    expect(await verifyCode(email, `\u202a${code.slice(0, 3)}–${code.slice(3)}\u202c`)).toBe(
+      userId
+    );
   });
 
   test('refuses a code that was used', async () => {

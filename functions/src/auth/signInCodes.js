@@ -11,7 +11,7 @@ import { OperationError } from '../core/OperationError.js';
 import { consumeRateLimits, refundRateLimits } from '../core/rateLimits.js';
 import { createSignature, isSignatureValid } from '../core/signing.js';
 import { getTranslator } from '../core/translate.js';
-import { getMailRecipient } from './addresses.js';
+import { getMailRecipient, isGatewayAddress } from './addresses.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -39,6 +39,10 @@ export function getSignInCodeRef(context, address) {
  * `purpose` selects the text under `mail.code` in the catalog.
  */
 export async function sendCode(context, { address, languageCode, purpose = 'signIn' }) {
+  // Such an address would evade the phone number's limits, its account and its refusal.
+  if (isGatewayAddress(context, address)) {
+    throw new OperationError('INVALID_EMAIL', 'address matches SMS_GATEWAY_TEMPLATE');
+  }
   const to = getMailRecipient(context, address);
   if (!to) throw new OperationError('PHONE_SIGN_IN_UNAVAILABLE', 'SMS_GATEWAY_TEMPLATE is not set');
 
