@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { parseInviteCode } from './inviteCode.js';
 import { MAX_LENGTH } from './limits.js';
-import { createTextSchema } from './schemas.js';
+import { createSingleLineSchema, createTextSchema, firstNameSchema } from './schemas.js';
 import { DAY_MS } from './time.js';
 
 export const MAX_GROUP_MEMBER_COUNT = 8;
@@ -26,7 +26,7 @@ export function isGroupFull(group) {
 }
 
 export const groupFormSchema = z.strictObject({
-  name: createTextSchema(MAX_LENGTH.groupName, { isRequired: true }),
+  name: createSingleLineSchema(MAX_LENGTH.groupName, { isRequired: true }),
 });
 
 export const inviteCodeFormSchema = z.strictObject({
@@ -41,7 +41,7 @@ export const relationFormSchema = z.strictObject({ relation: z.enum(RELATIONS, '
 
 /** What an account with no profile gives when it joins its first group. */
 export const relativeFormSchema = relationFormSchema.extend({
-  firstName: createTextSchema(MAX_LENGTH.firstName, { isRequired: true }),
+  firstName: firstNameSchema,
   isAdult: z.literal(true, 'adultConfirmation'),
 });
 

@@ -11,7 +11,7 @@ import {
   ZODIAC_SIGNS,
 } from './enums.js';
 import { MAX_LENGTH } from './limits.js';
-import { createTextSchema } from './schemas.js';
+import { createSingleLineSchema, createTextSchema, firstNameSchema } from './schemas.js';
 
 /** Changes whenever the terms or the wording of a consent changes. */
 export const CONSENT_VERSION = 1;
@@ -29,19 +29,13 @@ function createSelectionSchema(values, { minCount = 0, maxCount = values.length 
     .refine(selection => new Set(selection).size === selection.length, 'invalid');
 }
 
-// Control characters include line breaks; the other ranges are bidirectional overrides.
-const SINGLE_LINE_PATTERN = /^[^\p{Cc}\u202a-\u202e\u2066-\u2069]*$/u;
-
 export const cityIdSchema = z.string().regex(/^\d{1,10}$/, 'invalid');
 export const birthDateSchema = z.iso.date('impossibleDate');
 export const birthTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalidTime');
 
 /** The fields that a moderator checks against the ID. */
 export const identitySchema = z.strictObject({
-  firstName: createTextSchema(MAX_LENGTH.firstName, { isRequired: true }).refine(
-    name => /\p{L}/u.test(name) && SINGLE_LINE_PATTERN.test(name),
-    'invalidName'
-  ),
+  firstName: firstNameSchema,
   birthDate: birthDateSchema,
   gender: z.enum(GENDERS, 'selectOne'),
 });
@@ -56,7 +50,7 @@ export const profileDetailsSchema = z.strictObject({
     .regex(/^[0-9b-hjkmnp-z]{5}$/, 'invalid')
     .nullable(),
   tradition: z.enum(TRADITIONS, 'selectOne'),
-  community: createTextSchema(MAX_LENGTH.community).regex(SINGLE_LINE_PATTERN, 'invalid'),
+  community: createSingleLineSchema(MAX_LENGTH.community),
   languages: createSelectionSchema(SPOKEN_LANGUAGES, { minCount: 1, maxCount: MAX_LANGUAGE_COUNT }),
   intent: z.enum(INTENTS, 'selectOne'),
   // With both birthTime and birthCityId, the server calculates the sign and ignores zodiacSign.

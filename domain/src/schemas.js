@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_LENGTH } from './limits.js';
 import { getTextLength, normalizeText } from './text.js';
 
 // Validation messages are keys under `validation` in the catalogs; the app translates them.
@@ -16,3 +17,16 @@ export function createTextSchema(maxLength, { isRequired = false } = {}) {
     .refine(text => text.length > 0 || !isRequired, 'required')
     .refine(text => getTextLength(text) <= maxLength, 'tooLong');
 }
+
+// Control characters include line breaks; the other ranges are bidirectional overrides.
+const SINGLE_LINE_PATTERN = /^[^\p{Cc}\u202a-\u202e\u2066-\u2069]*$/u;
+
+/** Like `createTextSchema`, for text that is shown inside a line of other text. */
+export function createSingleLineSchema(maxLength, options) {
+  return createTextSchema(maxLength, options).regex(SINGLE_LINE_PATTERN, 'invalid');
+}
+
+export const firstNameSchema = createTextSchema(MAX_LENGTH.firstName, { isRequired: true }).refine(
+  name => /\p{L}/u.test(name) && SINGLE_LINE_PATTERN.test(name),
+  'invalidName'
+);

@@ -43,6 +43,14 @@ describe('groups', () => {
     });
   });
 
+  test('refuses a name that would add a line to the outcome mail', async () => {
+    await expect(createFamily(backend, { name: 'Shah.\nOpen example.test' })).rejects.toMatchObject(
+      {
+        code: 'INVALID_INPUT',
+      }
+    );
+  });
+
   test('renaming updates the group and its open proposals', async () => {
     const { seeker, groupId, proposalId } = await createOpenProposal(backend, { voterCount: 0 });
 

@@ -123,6 +123,18 @@ describe('joining', () => {
     ).toBe('RELATIVE_DETAILS_REQUIRED');
   });
 
+  test.each(['Hansa\nOpen example.test', '\u202eHansa', '\u200b'])(
+    'refuses the first name %j',
+    async firstName => {
+      const { code } = await createFamily(backend);
+      const input = { code, relation: 'parent', firstName, isAdult: true };
+
+      expect(
+        await getErrorCode(callOperation(await backend.createAccount(), 'joinFamilyGroup', input))
+      ).toBe('INVALID_INPUT');
+    }
+  );
+
   test('an account with an unconfirmed address cannot join', async () => {
     const family = await createFamily(backend);
 
