@@ -56,8 +56,8 @@ export const deleteOwnPhoto = {
       }
       assertNotUnderReview(profile);
       const remainingPhotos = photos.filter(({ id }) => id !== photoId);
-      if (profile && photo.status === 'approved' && !hasRequiredPhoto(profile, remainingPhotos)) {
-        throw new OperationError('LAST_PHOTO', `photoId=${photoId} is the only approved photo`);
+      if (profile && !hasRequiredPhoto(profile, remainingPhotos)) {
+        throw new OperationError('LAST_PHOTO', `photoId=${photoId} is the last required photo`);
       }
       writePhotoList(transaction, context, { profile, photos: remainingPhotos });
       queuePhotoDeletion(transaction, context, photo);

@@ -28,3 +28,12 @@ test('an unverified member can replace the only approved photo with a pending on
 
   expect(photos.map(photo => photo.status)).toEqual(['pending']);
 });
+
+test('an unverified member cannot delete the last photo while it is pending', async () => {
+  const { member, approvedPhotoId: photoId } = await createMatchWithLatePhoto();
+  const { photos } = await backend.callOperation(member, 'deleteOwnPhoto', { photoId });
+
+  await expect(
+    backend.callOperation(member, 'deleteOwnPhoto', { photoId: photos[0].id })
+  ).rejects.toMatchObject({ code: 'LAST_PHOTO' });
+});
