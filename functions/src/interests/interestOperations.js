@@ -42,6 +42,13 @@ function assertInterestAllowed({ state, contactKind, cooldownEndsAt }) {
   }
 }
 
+/** Returns `describeRelationship` plus `receivedInterest`, or throws if the peer is hidden. */
+async function readRelationship(transaction, context, peerId) {
+  const pair = await readPair(transaction, context, peerId);
+  assertPeerVisible(context, pair);
+  return { ...describeRelationship(context, pair), receivedInterest: pair.receivedInterest };
+}
+
 function writeAcceptance(transaction, context, interest) {
   writeInterestAnswer(transaction, context, interest, 'accepted');
   const userIds = [interest.fromUserId, interest.toUserId];
@@ -55,13 +62,11 @@ export const sendInterest = {
 
   handleRequest({ userId: peerId }, context) {
     return context.db.runTransaction(async transaction => {
-      const pair = await readPair(transaction, context, peerId);
-      assertPeerVisible(context, pair);
-      const relationship = describeRelationship(context, pair);
+      const relationship = await readRelationship(transaction, context, peerId);
       if (['matched', 'sent'].includes(relationship.state))
         return { matchId: relationship.matchId };
       if (relationship.state === 'received') {
-        return { matchId: writeAcceptance(transaction, context, pair.receivedInterest) };
+        return { matchId: writeAcceptance(transaction, context, relationship.receivedInterest) };
       }
 
       assertInterestAllowed(relationship);
@@ -86,13 +91,11 @@ export const acceptInterest = {
 
   handleRequest({ userId: peerId }, context) {
     return context.db.runTransaction(async transaction => {
-      const pair = await readPair(transaction, context, peerId);
-      assertPeerVisible(context, pair);
-      const { matchId } = describeRelationship(context, pair);
-      if (matchId) return { matchId };
+      const relationship = await readRelationship(transaction, context, peerId);
+      if (relationship.matchId) return { matchId: relationship.matchId };
 
-      assertInterestPending(context, pair.receivedInterest);
-      return { matchId: writeAcceptance(transaction, context, pair.receivedInterest) };
+      assertInterestPending(context, relationship.receivedInterest);
+      return { matchId: writeAcceptance(transaction, context, relationship.receivedInterest) };
     });
   },
 };

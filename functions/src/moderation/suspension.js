@@ -1,16 +1,10 @@
-import {
-  moderatorNoteSchema,
-  REINSTATEMENT_REASONS,
-  SUSPENSION_REASONS,
-} from '@toran/domain/moderation';
-import { documentIdSchema } from '@toran/domain/schemas';
+import { REINSTATEMENT_REASONS, SUSPENSION_REASONS } from '@toran/domain/moderation';
 import { FieldValue } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
-import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { writeProfile } from '../core/profileStore.js';
-import { assertModeratable, readAccount } from './accounts.js';
+import { assertModeratable } from './accounts.js';
 import { writeAuditEntry } from './auditLog.js';
+import { createAccountAction } from './createAccountAction.js';
 
 function writeStatus(transaction, context, { userId, profile }, { status, suspensionReason }) {
   transaction.update(context.db.doc(`users/${userId}`), { status, suspensionReason });
@@ -37,48 +31,20 @@ export function writeSuspension(transaction, context, account, { reason, note, t
   });
 }
 
-export const suspendAccount = {
-  accessLevel: ACCESS_LEVEL.MODERATOR,
-  inputSchema: z.strictObject({
-    userId: documentIdSchema,
-    reason: z.enum(SUSPENSION_REASONS),
-    note: moderatorNoteSchema,
-  }),
+function writeReinstatement(transaction, context, account, { reason, note }) {
+  if (account.user.status === 'active') return;
 
-  async handleRequest({ userId, reason, note }, context) {
-    await context.db.runTransaction(async transaction => {
-      const account = await readAccount(transaction, context, userId);
-      writeSuspension(transaction, context, account, { reason, note });
-    });
-    await context.lifecycle.handleProfileChange(context, { userId });
-  },
-};
+  writeStatus(transaction, context, account, {
+    status: 'active',
+    suspensionReason: FieldValue.delete(),
+  });
+  writeAuditEntry(transaction, context, {
+    action: 'accountReinstated',
+    targetUserId: account.userId,
+    reason,
+    note,
+  });
+}
 
-export const reinstateAccount = {
-  accessLevel: ACCESS_LEVEL.MODERATOR,
-  inputSchema: z.strictObject({
-    userId: documentIdSchema,
-    reason: z.enum(REINSTATEMENT_REASONS),
-    note: moderatorNoteSchema,
-  }),
-
-  async handleRequest({ userId, reason, note }, context) {
-    await context.db.runTransaction(async transaction => {
-      const account = await readAccount(transaction, context, userId);
-      assertModeratable(account);
-      if (account.user.status === 'active') return;
-
-      writeStatus(transaction, context, account, {
-        status: 'active',
-        suspensionReason: FieldValue.delete(),
-      });
-      writeAuditEntry(transaction, context, {
-        action: 'accountReinstated',
-        targetUserId: userId,
-        reason,
-        note,
-      });
-    });
-    await context.lifecycle.handleProfileChange(context, { userId });
-  },
-};
+export const suspendAccount = createAccountAction(SUSPENSION_REASONS, writeSuspension);
+export const reinstateAccount = createAccountAction(REINSTATEMENT_REASONS, writeReinstatement);
