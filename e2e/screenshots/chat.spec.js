@@ -146,10 +146,11 @@ test('offline, deleted peer and ended conversation', async ({ backend, openApp }
 
 test('loading', async ({ backend, openApp }) => {
   const { member, peer } = await createChatMembers(backend);
-  await addHikingHistory(backend, member, peer);
+  // A conversation with messages opens with the recent ones instead of a skeleton.
+  await backend.matchMembers(member, peer);
   const page = await openApp({ account: member });
   await openChats(page);
-  const row = page.getByRole('button', { name: /Rohan.*Belgrave/ });
+  const row = page.getByRole('button', { name: /Rohan.*New match/ });
   await expect(row).toBeVisible();
   await page.route(/Firestore\/Listen/, () => {});
   await row.click();

@@ -27,7 +27,7 @@ export function SelectField({
       >
         <Text
           color={value ? 'text' : 'textSecondary'}
-          numberOfLines={numberOfLines}
+          numberOfLines={value ? numberOfLines : undefined}
           style={styles.value}
         >
           {value || placeholder}

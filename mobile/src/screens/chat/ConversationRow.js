@@ -126,9 +126,15 @@ const useStyles = createStyles(({ spacing }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  // Raised, because the badge's touch target extends over the next line.
+  // Raised, because the badge's touch target extends over the time and the next line.
   titleLine: { zIndex: 1, flexWrap: 'wrap' },
-  identity: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  identity: {
+    zIndex: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   name: { flexShrink: 1 },
   preview: { flex: 1 },
   marker: { alignSelf: 'flex-start', minHeight: 26, marginTop: spacing.xs },

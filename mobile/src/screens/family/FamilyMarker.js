@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Tag } from '../../components/Tag';
 import { useFamilyMarker } from '../../hooks/family/useFamilyMarker';
 import { ThemeScope } from '../../styles/ThemeProvider';
+import { useIsNarrowLayout } from '../../styles/useIsNarrowLayout';
 import { formatResult, getProposalTone } from './proposalLabels';
 
 /**
@@ -13,13 +14,15 @@ import { formatResult, getProposalTone } from './proposalLabels';
 export function FamilyMarker({ userId, variant = 'default', style }) {
   const { t } = useTranslation();
   const marker = useFamilyMarker(userId);
+  // In a narrow list row, the label needs the icon's space.
+  const isIconHidden = useIsNarrowLayout() && variant === 'compact';
   if (!marker) return null;
 
   const keyPrefix = variant === 'compact' ? 'family.compactMarker' : 'family.marker';
   return (
     <ThemeScope scheme={variant === 'onDark' ? 'light' : undefined}>
       <Tag
-        icon="people"
+        icon={isIconHidden ? undefined : 'people'}
         tone={getProposalTone(marker)}
         label={formatResult(t, keyPrefix, marker)}
         style={[styles.tag, style]}

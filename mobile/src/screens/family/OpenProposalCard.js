@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useTextVariants } from '../../hooks/family/useTextVariants';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { createStyles } from '../../styles/createStyles';
+import { useIsNarrowLayout } from '../../styles/useIsNarrowLayout';
 import { PhotoRow } from './PhotoRow';
 import { formatCardFacts, formatCardName, formatProgress } from './proposalLabels';
 import { TallyBar } from './TallyBar';
@@ -62,6 +63,8 @@ export function OpenProposalCard({ proposal, card, getPerson }) {
 /** A proposal that awaits the user's vote, in large type with a labelled button. */
 export function DueProposalCard({ proposal, card }) {
   const { t } = useTranslation();
+  // The family wording has a non-breaking space, which makes it too wide for a narrow card.
+  const percentKey = useIsNarrowLayout() ? 'common.percentCompatible' : 'family.percentCompatible';
   const navigation = useNavigation();
   const { formatTimeLeft } = useDateFormat();
   const styles = useStyles();
@@ -73,7 +76,7 @@ export function DueProposalCard({ proposal, card }) {
         {card && (
           <View>
             <Text variant="heading">{formatCardName(t, card)}</Text>
-            <Text variant="bodyLarge">{formatCardFacts(t, card, 'family.percentCompatible')}</Text>
+            <Text variant="bodyLarge">{formatCardFacts(t, card, percentKey)}</Text>
           </View>
         )}
         <Text variant="bodyStrong" color="accentText">

@@ -15,6 +15,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { useOperationPages } from '../../hooks/useOperationPages';
 import { createStyles } from '../../styles/createStyles';
 import { useTheme } from '../../styles/ThemeProvider';
+import { useIsNarrowLayout } from '../../styles/useIsNarrowLayout';
 
 const MIN_TILE_WIDTH = 76;
 const ARCH_ASPECT_RATIO = 1.25;
@@ -23,7 +24,8 @@ function useTileLayout() {
   const { spacing } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const rowWidth = width - 2 * spacing.screen + spacing.md;
-  const columnCount = Math.max(2, Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + spacing.md)));
+  const fittingCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + spacing.md));
+  const columnCount = useIsNarrowLayout() ? 2 : Math.max(2, fittingCount);
   return { columnCount, tileWidth: Math.floor(rowWidth / columnCount - spacing.md) };
 }
 

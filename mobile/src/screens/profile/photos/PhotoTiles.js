@@ -25,7 +25,7 @@ function TileBadge({ label, color, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="micro" color={color} align="center">
+      <Text variant="microFixed" color={color} align="center">
         {label}
       </Text>
     </View>
