@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useMemberSummary } from '../../hooks/useMemberSummaries';
 import { isCallLive } from '../../services/calls/callPhases';
 import { createStyles } from '../../styles/createStyles';
+import { useIsNarrowLayout } from '../../styles/useIsNarrowLayout';
 import { CallBackdrop } from './CallBackdrop';
 import { CallControls } from './CallControls';
 import { CallNotices } from './CallNotices';
@@ -41,6 +42,9 @@ export function CallScreen({ call }) {
   const isVideoShown = isLive && Boolean(call.isPeerCameraOn);
   const isSelfViewShown = isLive && call.isCameraOn;
   const hasCornerHeading = isVideoShown || isSelfViewShown;
+  // In a narrow layout, the portrait and the self view together would push the notices off screen.
+  const isNarrow = useIsNarrowLayout();
+  const isPortraitShown = !isVideoShown && !(isNarrow && isSelfViewShown);
 
   return (
     <View style={styles.screen}>
@@ -61,7 +65,7 @@ export function CallScreen({ call }) {
             {isSelfViewShown && <SelfView call={call} />}
           </View>
           <View style={styles.center}>
-            {!isVideoShown && (
+            {isPortraitShown && (
               <ArchPhoto
                 photo={peer?.photo}
                 name={name}
