@@ -41,7 +41,10 @@ export const markMessagesRead = {
         ...conversation.readCursors,
         [userId]: getLatestTimestamp(seenTimestamps),
       };
-      const unreadFields = await calculateUnreadFields(context, { ...conversation, readCursors });
+      // The peer's count is left to syncConversation, which notifies them when it rises.
+      const unreadFields = await calculateUnreadFields(context, { ...conversation, readCursors }, [
+        userId,
+      ]);
 
       for (const message of unreadMessages) {
         transaction.update(message.ref, { readAt: clock.getTime() });

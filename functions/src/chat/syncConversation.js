@@ -74,7 +74,7 @@ export const syncConversation = {
 
       const [lastMessageFields, unreadFields] = await Promise.all([
         loadLastMessageFields(context, conversationId),
-        calculateUnreadFields(context, conversation),
+        calculateUnreadFields(context, conversation, conversation.visibleToIds),
       ]);
       const changes = { ...lastMessageFields, ...unreadFields };
       if (isDeepStrictEqual({ ...conversation, ...changes }, conversation)) return;

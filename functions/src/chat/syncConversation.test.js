@@ -153,3 +153,17 @@ test('restores no unread badge when the event arrives after a block', async () =
 
   expect((await getConversation(conversationId)).unreadByIds).toEqual([]);
 });
+
+test("notifies the recipient when the sender's read receipt commits before the event", async () => {
+  const { member, peer, conversationId } = await createConversation(backend);
+  await addMessages(backend, conversationId, [{ id: 'question', sender: peer, body: 'Chai?' }]);
+  await writeMessages(backend, conversationId, [{ sender: member, body: 'Yes please' }]);
+  await backend.callOperation(member, 'markMessagesRead', {
+    conversationId,
+    messageIds: ['question'],
+  });
+
+  await runMessageTrigger(backend, conversationId);
+
+  expect(await listMessageNotifications(peer)).toHaveLength(1);
+});

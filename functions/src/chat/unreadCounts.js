@@ -14,18 +14,21 @@ async function countUnreadMessages(context, conversation, userId) {
 }
 
 /**
- * Returns the conversation fields `unreadCounts` and `unreadByIds`. A message is unread if it is
- * newer than `readCursors[userId]`, the `sentAt` of the newest message that the user has seen.
+ * Returns the conversation fields `unreadCounts` and `unreadByIds`, recounted for `userIds`. A
+ * message is unread if it is newer than `readCursors[userId]`, the `sentAt` of the newest message
+ * that the user has seen.
  *
  * Counts are recomputed, not incremented, so a repeated or late event cannot corrupt them. The
  * caller's transaction on the conversation orders the recounts; the queries stay outside it, where
  * they take no lock that could delay a new message.
  */
-export async function calculateUnreadFields(context, conversation) {
+export async function calculateUnreadFields(context, conversation, userIds) {
   const entries = await Promise.all(
     conversation.visibleToIds.map(async userId => [
       userId,
-      await countUnreadMessages(context, conversation, userId),
+      userIds.includes(userId)
+        ? await countUnreadMessages(context, conversation, userId)
+        : (conversation.unreadCounts[userId] ?? 0),
     ])
   );
   return {
