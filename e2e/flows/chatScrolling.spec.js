@@ -63,23 +63,31 @@ test('loads an earlier page without moving the visible messages', async ({ backe
   await expect.poll(getOffset).toBeCloseTo(offsetBeforeLoad, -1.2);
 });
 
-test('a quote scrolls to its original two pages back', async ({ backend, openApp }) => {
-  const { page, getBubble } = await openHistory({ backend, openApp }, ({ member, peer }) => [
-    ...createNumberedMessages(peer, 20),
-    { id: 'original', sender: member, body: 'The original' },
-    ...createNumberedMessages(peer, 150, { body: 'Filler' }),
-    { sender: peer, body: 'Only in the history' },
-    ...createNumberedMessages(peer, 9, { body: 'Filler' }),
-    { sender: peer, body: 'The reply', replyToId: 'original' },
-  ]);
-  await expect(getBubble('Only in the history')).toBeInViewport();
+const QUOTE_CASES = [
+  { description: 'at the top of the loaded page', laterMessageCount: 28 },
+  { description: 'one page back', laterMessageCount: 60 },
+  { description: 'two pages back', laterMessageCount: 160 },
+];
 
-  await page.getByRole('button', { name: 'Quoted message. You: The original' }).click();
+for (const { description, laterMessageCount } of QUOTE_CASES) {
+  test(`a quote scrolls to its original ${description}`, async ({ backend, openApp }) => {
+    const { page, getBubble } = await openHistory({ backend, openApp }, ({ member, peer }) => [
+      ...createNumberedMessages(peer, 20, { body: 'Filler' }),
+      { id: 'original', sender: member, body: 'The original' },
+      ...createNumberedMessages(peer, laterMessageCount - 1),
+      { sender: peer, body: 'The reply', replyToId: 'original' },
+    ]);
+    // The newest 10 messages are shown before the history has loaded.
+    await expect(getBubble(`Message ${laterMessageCount - 10}`)).toBeInViewport();
 
-  await expect(page.getByRole('button', { name: /^You, .*: The original$/ })).toBeInViewport();
-  await page.getByRole('button', { name: /Go to the latest message/ }).click();
-  await expect(getBubble('The reply')).toBeInViewport();
-});
+    await page.getByRole('button', { name: 'Quoted message. You: The original' }).click();
+
+    await expect(getBubble('Filler')).toBeAttached();
+    await expect(page.getByRole('button', { name: /^You, .*: The original$/ })).toBeInViewport();
+    await page.getByRole('button', { name: /Go to the latest message/ }).click();
+    await expect(getBubble('The reply')).toBeInViewport();
+  });
+}
 
 test('follows a new message at the bottom of the list', async ({ backend, openApp }) => {
   const { peer, conversationId, getBubble } = await openHistory({ backend, openApp }, scenario =>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 const HIGHLIGHT_DURATION_MS = 2000;
 
@@ -9,18 +9,25 @@ export function useQuoteJump({ listRef, rows, loadOlder }) {
   const targetIndex = target ? rows.findIndex(row => row.id === target.messageId) : -1;
   const isTargetLoaded = targetIndex !== -1;
 
-  // FlashList corrects the offset as it measures rows, which would cut an animated scroll short.
-  const scrollToTarget = useEffectEvent(() =>
-    listRef.current.scrollToIndex({ index: targetIndex, viewPosition: 0.4, animated: false })
-  );
-
   useEffect(() => {
     if (target && !isTargetLoaded) loadOlder();
   }, [target, isTargetLoaded, rows, loadOlder]);
 
+  // Until the target has loaded, the list waits at its oldest row: at the newest, it would follow
+  // each page that arrives back to the bottom. The scroll repeats when a page shifts the target,
+  // because FlashList does not keep its position just after a scroll.
+  useEffect(() => {
+    if (!target) return;
+    listRef.current.scrollToIndex({
+      index: Math.max(targetIndex, 0),
+      viewPosition: 0.4,
+      // FlashList corrects the offset as it measures rows, which would cut an animation short.
+      animated: false,
+    });
+  }, [listRef, target, targetIndex]);
+
   useEffect(() => {
     if (!isTargetLoaded) return undefined;
-    scrollToTarget();
     const timer = setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [target, isTargetLoaded]);

@@ -25,8 +25,6 @@ const FOLLOWING_POSITION = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
 };
-// Loading pages for a quote must not pull the list back to the latest message.
-const FIXED_POSITION = { startRenderingFromBottom: true };
 // Coverage of the viewport, not of the row, because a long message is taller than the screen.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 200 };
 
@@ -153,7 +151,7 @@ export function MessageList({
         keyExtractor={getRowId}
         getItemType={getRowType}
         CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={targetId ? FIXED_POSITION : FOLLOWING_POSITION}
+        maintainVisibleContentPosition={FOLLOWING_POSITION}
         onStartReached={loadOlder}
         onStartReachedThreshold={0.5}
         onScroll={handleScroll}
