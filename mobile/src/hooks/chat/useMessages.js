@@ -1,4 +1,6 @@
-import { useMemo } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { getPeerIdFromPairId } from '@toran/domain/pairId';
+import { useEffect, useMemo } from 'react';
 
 import { useSession } from '../../contexts/SessionContext';
 import { mergeMessages } from '../../services/chat/messageRows';
@@ -12,6 +14,22 @@ function applyReaction(messages, { messageId, emoji }, userId) {
       ? { ...message, reactions: { ...message.reactions, [userId]: emoji } }
       : message
   );
+}
+
+/** A refusal means that the peer's status has changed, and their summary says how. */
+function usePeerRefreshOnRefusal(peerId, messages) {
+  const queryClient = useQueryClient();
+  const hasRefusal = messages?.some(message => message.status === 'failed');
+
+  useEffect(() => {
+    if (!hasRefusal) return undefined;
+    const refreshPeer = () => {
+      queryClient.invalidateQueries({ queryKey: ['memberSummary', peerId] });
+    };
+    refreshPeer();
+    // Again once the message is retried or discarded, since the refusal may have been lifted.
+    return refreshPeer;
+  }, [queryClient, peerId, hasRefusal]);
 }
 
 /**
@@ -32,6 +50,7 @@ export function useMessages(chatStore, conversationId, { recentMessages, onReact
     const merged = mergeMessages({ history: history ?? [], outboxEntries, userId });
     return pendingReaction ? applyReaction(merged, pendingReaction, userId) : merged;
   }, [history, allOutboxEntries, conversationId, pendingReaction, userId]);
+  usePeerRefreshOnRefusal(getPeerIdFromPairId(conversationId, userId), messages);
 
   function toggleReaction(message, emoji) {
     const nextEmoji = message.reactions?.[userId] === emoji ? null : emoji;

@@ -85,6 +85,18 @@ test('a queued message is marked failed when the peer blocked the sender meanwhi
   expect(await listMessages()).toEqual([]);
 });
 
+test('a message refused because the peer was suspended shows the reason', async () => {
+  const { peer } = await renderChatScenario();
+  await openConversation();
+  await backend.updateMember(peer, { status: 'suspended' });
+
+  await sendMessage('Hello');
+
+  expect(
+    await screen.findByText('This member can’t receive messages right now.')
+  ).toBeOnTheScreen();
+});
+
 test('a failed message is delivered by "Try again" once the rules allow it', async () => {
   const { peer } = await renderChatScenario();
   await openConversation();
