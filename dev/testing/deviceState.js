@@ -18,6 +18,11 @@ export function stallRequests() {
   return resumeRequests;
 }
 
+/** Fails each fetch whose URL or body matches `pattern` with a network error; null ends that. */
+export function failRequests(pattern) {
+  deviceState.failingRequestPattern = pattern;
+}
+
 /** Moves the app to 'active', 'inactive' or 'background'. */
 export function setAppState(appState) {
   deviceState.appState = appState;

@@ -3,14 +3,14 @@ import { deviceState, resetDeviceState } from './simulatedDevice.js';
 
 const { fetch: nodeFetch, ...networkClasses } = globalThis.testHost.networkGlobals;
 
-async function fetchIfOnline(...fetchArguments) {
+async function fetchOverDeviceNetwork(url, options) {
   await deviceState.requestGate;
-  return deviceState.isOnline
-    ? nodeFetch(...fetchArguments)
-    : Promise.reject(new TypeError('Network request failed'));
+  const isFailing = deviceState.failingRequestPattern?.test(`${url} ${options?.body}`);
+  if (!deviceState.isOnline || isFailing) throw new TypeError('Network request failed');
+  return nodeFetch(url, options);
 }
 
-Object.entries({ ...networkClasses, fetch: fetchIfOnline }).forEach(([name, value]) => {
+Object.entries({ ...networkClasses, fetch: fetchOverDeviceNetwork }).forEach(([name, value]) => {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 });
 

@@ -1,7 +1,12 @@
 import { EventEmitter } from 'node:events';
 import { useSyncExternalStore } from 'react';
 
-const INITIAL_STATE = { isOnline: true, appState: 'active', requestGate: null };
+const INITIAL_STATE = {
+  isOnline: true,
+  appState: 'active',
+  requestGate: null,
+  failingRequestPattern: null,
+};
 const ONLINE_STATE = { type: 'wifi', isConnected: true, isInternetReachable: true };
 const OFFLINE_STATE = { type: 'none', isConnected: false, isInternetReachable: false };
 

@@ -1,19 +1,29 @@
-import { useMutation } from '@tanstack/react-query';
+import { hashKey, useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { signInWithPassword, signInWithToken } from '../../services/auth/session';
 import { useLanguage } from '../useLanguage';
 
 /** Returns a mutation that runs `operation` and signs in with the token that it returns. */
-export function useTokenOperation(operation, { extraInput, onBeforeSignIn, onSuccess } = {}) {
+export function useTokenOperation(operation, { extraInput, onBeforeSignIn, ...options } = {}) {
   const { api, auth } = useServices();
+  // A code works once, so a retry of a failed sign-in reuses the token that the code gave.
+  const unusedTokensRef = useRef(new Map());
+
   return useMutation({
     async mutationFn(input) {
-      const { customToken } = await api.callOperation(operation, { ...input, ...extraInput });
+      const unusedTokens = unusedTokensRef.current;
+      const inputKey = hashKey([input]);
+      if (!unusedTokens.has(inputKey)) {
+        const { customToken } = await api.callOperation(operation, { ...input, ...extraInput });
+        unusedTokens.set(inputKey, customToken);
+      }
       onBeforeSignIn?.();
-      await signInWithToken(auth, customToken);
+      await signInWithToken(auth, unusedTokens.get(inputKey));
+      unusedTokens.delete(inputKey);
     },
-    onSuccess,
+    ...options,
   });
 }
 

@@ -17,9 +17,9 @@ import { SubmitButton } from './SubmitButton';
 
 const passwordFormSchema = z.object({ password: passwordSchema });
 
-function PasswordForm({ onSaved }) {
+function PasswordForm({ mutationOptions }) {
   const { t } = useTranslation();
-  const setPassword = useTokenOperation('setPassword', { onSuccess: onSaved });
+  const setPassword = useTokenOperation('setPassword', mutationOptions);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordFormSchema),
     defaultValues: { password: '' },
@@ -39,9 +39,9 @@ function PasswordForm({ onSaved }) {
   );
 }
 
-function AddressChangeForm({ channel, onSaved }) {
+function AddressChangeForm({ channel, mutationOptions }) {
   const { t } = useTranslation();
-  const linkAddress = useTokenOperation('linkAddress', { onSuccess: onSaved });
+  const linkAddress = useTokenOperation('linkAddress', mutationOptions);
   const heading = (
     <StepHeading
       icon={channel === 'phone' ? 'call-outline' : 'mail-outline'}
@@ -58,10 +58,15 @@ export function ChangeSignInMethodScreen({ navigation, route }) {
   const { showToast } = useToast();
   const [isConfirmed, setIsConfirmed] = useState(false);
 
-  function handleSaved() {
-    showToast(t('common.saved'));
-    navigation.goBack();
-  }
+  const mutationOptions = {
+    onSuccess() {
+      showToast(t('common.saved'));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    onError(error) {
+      if (error.code === 'RECENT_SIGN_IN_REQUIRED') setIsConfirmed(false);
+    },
+  };
 
   return (
     <Screen header={<ScreenHeader title={t('auth.methods.title')} />}>
@@ -71,9 +76,9 @@ export function ChangeSignInMethodScreen({ navigation, route }) {
           <ConfirmIdentity onConfirmed={() => setIsConfirmed(true)} />
         </>
       )}
-      {isConfirmed && method === 'password' && <PasswordForm onSaved={handleSaved} />}
+      {isConfirmed && method === 'password' && <PasswordForm mutationOptions={mutationOptions} />}
       {isConfirmed && method !== 'password' && (
-        <AddressChangeForm channel={method} onSaved={handleSaved} />
+        <AddressChangeForm channel={method} mutationOptions={mutationOptions} />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { setOnline } from '@toran/dev/testing/deviceState';
+import { failRequests, setOnline } from '@toran/dev/testing/deviceState';
 import { backend, readSignInCode, renderApp } from '@toran/dev/testing/renderApp';
 import { pressButton, typeText } from '@toran/dev/testing/userActions';
 
@@ -48,6 +48,20 @@ describe('sign-in', () => {
 
     expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue(wrongCode)).toBeOnTheScreen();
+  });
+
+  test('a retry signs in although the first attempt used up the code', async () => {
+    const { email } = await backend.createMember();
+    await renderApp();
+    await requestEmailCode(email);
+    failRequests(/signInWithCustomToken/);
+    await typeText('6-digit code', await readSignInCode(email));
+    await screen.findByText(/can’t reach Toran/);
+    failRequests(null);
+
+    await pressButton('Continue');
+
+    expect(await findDiscoverTab()).toBeOnTheScreen();
   });
 
   test('a wrong password shows the reason', async () => {
