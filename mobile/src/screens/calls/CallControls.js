@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { CallControl } from './CallControl';
 import { getCallIcon } from './callTitles';
 
 const UNANSWERED_PHASES = [CALL_PHASE.MISSED, CALL_PHASE.BUSY];
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 function IncomingControls({ call }) {
   const { t } = useTranslation();
@@ -33,9 +35,17 @@ function IncomingControls({ call }) {
   );
 }
 
-function LiveControls({ call: { isMuted, isCameraOn, isSpeakerOn } }) {
+function LiveControls({ call: { phase, isMuted, isCameraOn, isSpeakerOn } }) {
   const { t } = useTranslation();
   const { callService } = useServices();
+  const [mountedAt] = useState(Date.now);
+
+  // Hang up appears where Accept was, so it would receive the second tap of a double tap.
+  function hangUp() {
+    const isSecondTap =
+      phase === CALL_PHASE.CONNECTING && Date.now() - mountedAt < DOUBLE_TAP_INTERVAL_MS;
+    if (!isSecondTap) callService.hangUp();
+  }
 
   return (
     <>
@@ -62,7 +72,7 @@ function LiveControls({ call: { isMuted, isCameraOn, isSpeakerOn } }) {
         icon="call"
         label={t('calls.controls.hangUp')}
         variant="hangUp"
-        onPress={callService.hangUp}
+        onPress={hangUp}
       />
     </>
   );

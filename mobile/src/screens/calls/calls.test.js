@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeCallService, silentCallAudio } from '@toran/dev/app/createFakeCallService';
-import { setOnline } from '@toran/dev/testing/deviceState';
+import { failRequests, setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
 
 let fixtures;
@@ -86,6 +86,14 @@ test('acceptance check 10: B cannot call A after A blocks B', async () => {
 
   expect(await screen.findByText('You can’t call this person.')).toBeOnTheScreen();
   expect(await backend.listDocuments('calls', { conversationId })).toEqual([]);
+});
+
+test('an incoming call rings although the request that checks it fails', async () => {
+  failRequests(/refreshCall/);
+
+  await receiveCall('voice');
+
+  expect(screen.getByLabelText('Accept')).toBeOnTheScreen();
 });
 
 test('declining an incoming call tells the caller', async () => {

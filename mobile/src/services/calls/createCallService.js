@@ -1,3 +1,4 @@
+import { RING_TIMEOUT_MS } from '@toran/domain/calls';
 import { randomUUID } from 'expo-crypto';
 
 import { createApi } from '../api';
@@ -38,15 +39,17 @@ export function createCallService({ db, functions, createMedia, audio, VideoView
     handledCallIds.add(call.id);
     // The caller's app may have been killed, leaving a call that is ringing but has expired.
     const lease = await signaling.refreshCall(call.id);
+    // A failed request must not silence the call.
+    const remainingMs = lease?.remainingMs ?? RING_TIMEOUT_MS;
     const isStillRinging = incomingCalls.some(({ id }) => id === call.id);
-    if (!lease?.remainingMs || !isStillRinging) return;
+    if (remainingMs === 0 || !isStillRinging) return;
     if (isCallLive(currentCall)) {
       handledCallIds.delete(call.id);
       return;
     }
     const { id: callId, conversationId, callerId: peerId, kind } = call;
     createSession({ callId, conversationId, peerId, kind, isOutgoing: false }).startIncomingCall(
-      lease.remainingMs
+      remainingMs
     );
   }
 

@@ -203,7 +203,8 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
     startIncomingCall(remainingMs) {
       onChange(state);
       audio.startRingtone();
-      setPhaseTimeout(() => endCall(CALL_PHASE.MISSED), remainingMs);
+      // Only locally: the user may have answered on another device while this one was suspended.
+      setPhaseTimeout(() => finishLocally(CALL_PHASE.MISSED), remainingMs);
       cleanupFunctions.push(signaling.subscribeToCall(callId, handleCallDocument));
     },
 

@@ -29,7 +29,13 @@ function createTestSession(signalingOverrides) {
   harness.session = createCallSession({
     call: CALL,
     signaling: harness.signaling,
-    audio: createMocks(['start', 'stop', 'stopRingback', 'requestHeadsetPermission']),
+    audio: createMocks([
+      'start',
+      'stop',
+      'startRingtone',
+      'stopRingback',
+      'requestHeadsetPermission',
+    ]),
     createMedia(events) {
       harness.setConnected = events.onConnectionChange;
       return harness.media;
@@ -95,4 +101,14 @@ test('a hang-up while the call is being created ends it once it exists', async (
   await dialing;
 
   expect(harness.signaling.endCall).toHaveBeenCalledWith('call-1');
+});
+
+test('an unanswered incoming call leaves the call to any device that has answered it', () => {
+  const harness = createTestSession();
+  harness.session.startIncomingCall(45_000);
+
+  jest.advanceTimersByTime(45_000);
+
+  expect(harness.state.phase).toBe('missed');
+  expect(harness.signaling.endCall).not.toHaveBeenCalled();
 });
