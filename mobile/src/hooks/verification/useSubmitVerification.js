@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { getErrorCode } from '../../services/errors';
@@ -7,13 +7,22 @@ import { useImageUpload } from '../media/useImageUpload';
 
 /**
  * Returns a mutation of `{ documentType, idImage, selfie }` with its upload `progress` (0 to 1).
- * A retry skips an image that is already uploaded.
+ * A retry skips an image that is already uploaded. Unmounting during the upload cancels the
+ * submission, so that it uses no attempt.
  */
 export function useSubmitVerification({ onSuccess }) {
   const { api } = useServices();
   const uploadImage = useImageUpload();
   const uploadIdByUriRef = useRef(new Map());
   const [progress, setProgress] = useState(0);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function uploadOnce({ uri }, imageIndex) {
     const uploadIdByUri = uploadIdByUriRef.current;
@@ -30,6 +39,7 @@ export function useSubmitVerification({ onSuccess }) {
     async mutationFn({ documentType, idImage, selfie }) {
       const idUploadId = await uploadOnce(idImage, 0);
       const selfieUploadId = await uploadOnce(selfie, 1);
+      if (!isMountedRef.current) return;
       await api.callOperation('submitVerification', {
         requestId: selfie.pose.requestId,
         documentType,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../../components/ErrorState';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Spinner } from '../../components/Spinner';
 import { useSelfiePose } from '../../hooks/verification/useSelfiePose';
 import { CameraLayout } from './CameraLayout';
@@ -10,12 +10,13 @@ import { Viewfinder } from './Viewfinder';
 
 function PoseViewfinder({ layout, onCapture }) {
   const { t } = useTranslation();
-  const { data: pose, error, isFetching, refetch } = useSelfiePose();
+  const poseQuery = useSelfiePose();
+  const pose = poseQuery.data;
 
   if (!pose) {
     return (
       <CameraLayout {...layout}>
-        {isFetching ? <Spinner /> : <ErrorState error={error} onRetry={refetch} />}
+        <QueryBoundary query={poseQuery} skeleton={<Spinner />} />
       </CameraLayout>
     );
   }

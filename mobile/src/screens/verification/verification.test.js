@@ -5,7 +5,7 @@ import path from 'node:path';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { simulatedCamera } from '@toran/dev/testing/cameraMock';
 import { openChats, renderChatScenario } from '@toran/dev/testing/chatActions';
-import { setAppState } from '@toran/dev/testing/deviceState';
+import { setAppState, setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
 import { pressEnabledButton } from '@toran/dev/testing/userActions';
 import { BackHandler, Linking } from 'react-native';
@@ -72,6 +72,18 @@ test('a failed upload is retried without a new capture, and the status becomes p
 
   expect(await screen.findByText('We’re checking your ID')).toBeOnTheScreen();
   expect(simulatedCamera.pictureUris).toHaveLength(1);
+});
+
+test('the selfie step, reached offline, opens the camera on reconnecting', async () => {
+  await openVerification();
+  await openCamera();
+  await setOnline(false);
+  await takePicture();
+  await screen.findByText('Connect to the internet to see this.');
+
+  await setOnline(true);
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
 });
 
 test('the Android back button returns to the previous step and keeps its picture', async () => {
