@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,15 +9,18 @@ import { useTranslation } from 'react-i18next';
 export function useUnsavedChangesGuard(hasUnsavedChanges) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState(null);
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeavingAllowedRef.current) {
       navigation.dispatch(data.action);
-    } else {
-      setBlockedAction(data.action);
+      return;
     }
+    setBlockedAction(data.action);
+    // The question is shown on this screen, which may lie below the one that is navigating.
+    if (!navigation.isFocused()) navigation.popTo(route.name, route.params);
   });
 
   function allowLeaving() {

@@ -1,19 +1,33 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
+import { useToast } from '../../components/ToastProvider';
 import { useServices } from '../../contexts/ServicesContext';
 import { isRetryableError } from '../../services/errors';
 import { invalidateOperations } from '../../services/queryCache';
 import { useImageUpload } from '../media/useImageUpload';
 import { OWN_PHOTOS_KEY, PHOTO_MUTATION_SCOPE } from './useOwnPhotos';
 
-/** Adds picked images to the user's photos. An upload is `{ id, uri, progress, error, uploadId }`. */
+const UPLOADS_KEY = ['photoUploads'];
+
+/**
+ * Adds picked images to the user's photos. An upload is `{ id, uri, progress, error, uploadId }`.
+ * Uploads are kept in the query cache, because they continue after the user leaves the screen.
+ */
 export function usePhotoUploads() {
   const { api, fileService } = useServices();
   const queryClient = useQueryClient();
   const uploadImage = useImageUpload();
-  const [uploads, setUploads] = useState([]);
+  const navigation = useNavigation();
+  const { showErrorToast } = useToast();
+  const { data: uploads } = useQuery({
+    queryKey: UPLOADS_KEY,
+    queryFn: skipToken,
+    initialData: [],
+    gcTime: Infinity,
+  });
+  const setUploads = updater => queryClient.setQueryData(UPLOADS_KEY, updater);
 
   function updateUpload(id, changes) {
     setUploads(current =>
@@ -41,9 +55,11 @@ export function usePhotoUploads() {
       invalidateOperations(queryClient, ['getProfile']);
       discardUpload(upload);
     },
-    // After a lost response the retry reuses uploadId, so the server does not add the photo twice.
-    onError: (error, { id }) =>
-      updateUpload(id, isRetryableError(error) ? { error } : { error, uploadId: null }),
+    onError(error, { id }) {
+      // After a lost response the retry reuses uploadId, so the server does not add the photo twice.
+      updateUpload(id, isRetryableError(error) ? { error } : { error, uploadId: null });
+      if (!navigation.isFocused()) showErrorToast(error);
+    },
   });
 
   return {

@@ -65,6 +65,7 @@ function IdentityForm({ profile, navigation }) {
         onSuccess() {
           allowLeaving();
           showToast(t('common.saved'));
+          if (!navigation.isFocused()) return;
           if (isResetConfirmed) {
             navigation.replace('Verification');
           } else {

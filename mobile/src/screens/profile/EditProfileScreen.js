@@ -2,6 +2,7 @@ import {
   convertFormToDetails,
   convertProfileToForm,
   DETAIL_FORM_FIELDS,
+  pickFormValues,
 } from '@toran/domain/profileForm';
 import { useTranslation } from 'react-i18next';
 
@@ -39,22 +40,23 @@ export function EditProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { profile } = useSession();
   const { showToast } = useToast();
-  const { control, handleSubmit, formState } = useProfileForm(
-    DETAIL_FORM_FIELDS,
-    convertProfileToForm(profile)
-  );
+  const savedValues = convertProfileToForm(profile);
+  const { control, handleSubmit, formState } = useProfileForm(DETAIL_FORM_FIELDS, savedValues);
+  const editedFieldNames = Object.keys(formState.dirtyFields);
   const { discardSheetProps, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const mutation = useUpdateProfile('updateProfile');
 
-  const submitForm = handleSubmit(values =>
-    mutation.mutate(convertFormToDetails(values), {
+  const submitForm = handleSubmit(values => {
+    // Another device may have changed the other fields since the form opened.
+    const mergedValues = { ...savedValues, ...pickFormValues(values, editedFieldNames) };
+    mutation.mutate(convertFormToDetails(mergedValues), {
       onSuccess() {
         allowLeaving();
         showToast(t('common.saved'));
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       },
-    })
-  );
+    });
+  });
 
   return (
     <Screen

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -9,7 +8,6 @@ import { Text } from '../../components/Text';
 import { useSession } from '../../contexts/SessionContext';
 import { useOwnPhotos } from '../../hooks/profile/useOwnPhotos';
 import { usePhotoUploads } from '../../hooks/profile/usePhotoUploads';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { PhotoEditor } from './photos/PhotoEditor';
 import { PhotoGridSkeleton } from './photos/PhotoGridSkeleton';
 
@@ -18,9 +16,6 @@ export function ManagePhotosScreen() {
   const { profile } = useSession();
   const ownPhotos = useOwnPhotos();
   const uploader = usePhotoUploads();
-  const { discardSheetProps } = useUnsavedChangesGuard(
-    uploader.uploads.some(upload => upload.error)
-  );
   const isLocked = profile.verification === 'pending';
 
   return (
@@ -46,7 +41,6 @@ export function ManagePhotosScreen() {
           message={t('photos.reviewMessage')}
         />
       )}
-      <ConfirmSheet {...discardSheetProps} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeLocationService } from '@toran/dev/fixtures/createFakeLocationService';
 import { setOnline } from '@toran/dev/testing/deviceState';
 import { backend, loadFixtures, renderApp } from '@toran/dev/testing/renderApp';
@@ -68,6 +68,37 @@ test('leaving with unsaved changes asks first', async () => {
   await pressControl('button', 'Keep editing');
 
   expect(screen.getByLabelText('A few words about you')).toHaveDisplayValue('New bio');
+});
+
+test('saving keeps a field that another device changed meanwhile', async () => {
+  const { account, getProfile } = await openEditProfile();
+  fireEvent.changeText(screen.getByLabelText('A few words about you'), 'New bio');
+  // The changed name shows that the app has received the new profile.
+  await backend.updateMember(account, { firstName: 'Anju', diet: 'vegan' });
+  await screen.findByText(/Anju/);
+
+  await pressControl('button', 'Save');
+
+  await screen.findByText('Saved');
+  expect(await getProfile()).toMatchObject({ bio: 'New bio', diet: 'vegan' });
+});
+
+test('unsaved changes below the current screen are asked about when it navigates away', async () => {
+  const { app, account } = await openEditProfile();
+  fireEvent.changeText(screen.getByLabelText('A few words about you'), 'New bio');
+  await pressControl('button', /^Photos/);
+  await screen.findByLabelText('Photo 1, main photo');
+
+  act(() =>
+    app.services.pushService.emitTestEvent({
+      id: 'item',
+      recipientId: account.userId,
+      type: 'interestReceived',
+      params: {},
+    })
+  );
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
 
 test('an over-long bio is refused and kept', async () => {

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_COUNT } from '@toran/domain/imageLimits';
 import Sortable from 'react-native-sortables';
 
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTheme } from '../../../styles/ThemeProvider';
 import { DRAG_DELAY_MS, EmptyTile, PhotoTile, UploadTile } from './PhotoTiles';
 
@@ -28,6 +29,7 @@ export function PhotoGrid({
   onReorder,
 }) {
   const { spacing } = useTheme();
+  const isOnline = useIsOnline();
   // Other members do not see a photo in review, so their main photo is the first approved one.
   const mainPhoto = photos.find(photo => photo.status === 'approved');
 
@@ -61,7 +63,8 @@ export function PhotoGrid({
       columns={COLUMN_COUNT}
       columnGap={spacing.sm}
       rowGap={spacing.sm}
-      sortEnabled={!isLocked}
+      // The grid would keep an order that was refused at once.
+      sortEnabled={!isLocked && isOnline}
       customHandle
       dragActivationDelay={DRAG_DELAY_MS}
       inactiveItemOpacity={1}
