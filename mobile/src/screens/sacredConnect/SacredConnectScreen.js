@@ -8,10 +8,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Sheet } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
-import { useToast } from '../../components/ToastProvider';
 import { useSession } from '../../contexts/SessionContext';
+import { useCardDeck } from '../../hooks/sacredConnect/useCardDeck';
 import { useSacredCards } from '../../hooks/sacredConnect/useSacredCards';
-import { useOperationMutation } from '../../hooks/useOperationMutation';
 import { createStyles } from '../../styles/createStyles';
 import { CardActions } from './CardActions';
 import { CardDetails, usePortraitWidth } from './CardDetails';
@@ -23,18 +22,6 @@ function getIneligibilityReason(profile) {
   if (profile.verification !== 'verified') return 'unverified';
   if (profile.intent === 'community') return 'communityOnly';
   return profile.isPaused ? 'paused' : null;
-}
-
-/** Returns the cards to offer, most urgent first. Undecided cards are offered one at a time. */
-function listOfferedCards({ mutualCards, newCards, waitingCards }) {
-  const selectMutualCards = state => mutualCards.filter(card => card.state === state);
-  return [
-    ...selectMutualCards('revealed'),
-    ...selectMutualCards('mutual'),
-    ...newCards.slice(0, 1),
-    ...selectMutualCards('revealSent'),
-    ...waitingCards,
-  ];
 }
 
 function CardSkeleton() {
@@ -51,24 +38,16 @@ function CardSkeleton() {
 
 export function SacredConnectScreen({ navigation }) {
   const { t } = useTranslation();
-  const { showToast, showErrorToast } = useToast();
   const ineligibilityReason = getIneligibilityReason(useSession().profile);
   const query = useSacredCards();
   const scrollRef = useRef(null);
-  const [selectedCardId, setSelectedCardId] = useState(null);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
-  const response = useOperationMutation('respondToSacredCard', {
-    onMutate: ({ cardId, action }) => setSelectedCardId(action === 'connect' ? null : cardId),
-    onSuccess: (result, { action }) =>
-      action === 'connect' && showToast(t('sacredConnect.connectSaved')),
-    onError: error => showErrorToast(error),
-  });
+  const { card, otherCards, selectCard, response } = useCardDeck(
+    ineligibilityReason ? undefined : query.data
+  );
 
-  const cards = query.data && !ineligibilityReason ? listOfferedCards(query.data) : [];
-  const card = cards.find(({ id }) => id === selectedCardId) ?? cards[0];
-
-  function selectCard(cardId) {
-    setSelectedCardId(cardId);
+  function showCard(cardId) {
+    selectCard(cardId);
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
@@ -104,10 +83,7 @@ export function SacredConnectScreen({ navigation }) {
             card ? (
               <>
                 <CardDetails key={card.id} card={card} />
-                <OtherCards
-                  cards={cards.filter(({ id }) => id !== card.id)}
-                  onSelect={selectCard}
-                />
+                <OtherCards cards={otherCards} onSelect={showCard} />
               </>
             ) : (
               <NoCards reason={placeCount === 0 ? 'noPlaces' : 'noPeople'} />
