@@ -12,7 +12,7 @@ export function useDeviceCity() {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn() {
-      const position = await getDevicePosition(locationService);
+      const position = await getDevicePosition(locationService, { shouldPrompt: true });
       const directory = await queryClient.ensureQueryData(getCityDirectoryOptions(fileService));
       return {
         city: directory.findNearestCity(position),

@@ -58,7 +58,7 @@ export function usePositionMutation(convertPosition, options) {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn() {
-      const position = await getDevicePosition(locationService);
+      const position = await getDevicePosition(locationService, { shouldPrompt: true });
       queryClient.setQueryData(
         [...POSITION_KEY, { isApproximate: position.isApproximate }],
         position

@@ -1,3 +1,4 @@
+import { canUseSacredConnect } from '@toran/domain/checkIns';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,8 @@ import { useToast } from '../../components/ToastProvider';
 import { useSession } from '../../contexts/SessionContext';
 import { useCheckInMutation, usePresenceCheck } from '../../hooks/places/useCheckIns';
 import { CheckInChoiceSheet, listCheckInChoices } from './CheckInChoiceSheet';
+
+const PERMISSION_ERROR_CODES = ['LOCATION_DENIED', 'LOCATION_APPROXIMATE'];
 
 function LocationHint({ location, error }) {
   const { t } = useTranslation();
@@ -26,6 +29,9 @@ function LocationHint({ location, error }) {
       />
     );
   }
+  // The user has corrected the permission in the system settings since the error.
+  const isPrecise = location.permission?.status === 'granted' && !location.permission.isApproximate;
+  if (isPrecise && PERMISSION_ERROR_CODES.includes(error?.code)) return null;
   if (error?.code === 'LOCATION_APPROXIMATE') {
     return (
       <Notice
@@ -44,11 +50,12 @@ function LocationHint({ location, error }) {
 }
 
 /** The Check in button. It stays enabled at any distance, and a refusal says why. */
-export function CheckInFooter({ place, isCheckedIn, location }) {
+export function CheckInFooter({ place, activeCheckIn, location }) {
   const { t } = useTranslation();
   const { profile } = useSession();
   const { showToast } = useToast();
   const [confirmedGeoHash, setConfirmedGeoHash] = useState(null);
+  const isCheckedIn = Boolean(activeCheckIn);
 
   const checkIn = useCheckInMutation('createCheckIn', {
     onSuccess() {
@@ -59,7 +66,10 @@ export function CheckInFooter({ place, isCheckedIn, location }) {
   });
   const presenceCheck = usePresenceCheck(place, {
     onSuccess(geoHash) {
-      if (isCheckedIn || listCheckInChoices(profile).length === 1) {
+      if (activeCheckIn?.isSacredConnectOn && canUseSacredConnect(profile)) {
+        // If the check-in has already ended on the server, the default would list the user by name.
+        checkIn.mutate({ placeId: place.id, geoHash, isSacredConnectOn: true });
+      } else if (isCheckedIn || listCheckInChoices(profile).length === 1) {
         checkIn.mutate({ placeId: place.id, geoHash });
       } else {
         setConfirmedGeoHash(geoHash);

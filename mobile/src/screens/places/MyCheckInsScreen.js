@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ListCell } from '../../components/ListCell';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -80,6 +81,7 @@ export function MyCheckInsScreen({ navigation }) {
         data={addBatchIds(query.data ?? [], checkIn => checkIn.placeId)}
         keyExtractor={checkIn => checkIn.placeId}
         renderItem={({ item }) => <CheckInRow checkIn={item} onRemove={setRemovedPlaceId} />}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           query.data?.length > 0 ? (

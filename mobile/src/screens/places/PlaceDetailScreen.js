@@ -99,11 +99,7 @@ export function PlaceDetailScreen({ navigation, route }) {
       header={<ScreenHeader />}
       footer={
         placeQuery.data && (
-          <CheckInFooter
-            place={placeQuery.data}
-            isCheckedIn={Boolean(checkIn)}
-            location={location}
-          />
+          <CheckInFooter place={placeQuery.data} activeCheckIn={checkIn} location={location} />
         )
       }
     >

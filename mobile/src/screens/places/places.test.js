@@ -88,6 +88,14 @@ test('a member who joins Sacred Connect at check-in is never listed', async () =
   expect(await listCheckIns(account)).toMatchObject([{ visible: false }]);
 });
 
+test('a lapsed permission does not prompt when the position is refreshed', async () => {
+  const locationService = createFakeLocationService({ status: 'undetermined' });
+
+  await expect(getDevicePosition(locationService)).rejects.toMatchObject({
+    code: 'LOCATION_DENIED',
+  });
+});
+
 test('a check-in while offline is refused and is not sent after reconnecting', async () => {
   const { account } = await openPlaces({ position: AT_PLACE });
   await openPlaceDetail();

@@ -19,11 +19,11 @@ function readPositionWithTimeout(locationService) {
 
 /**
  * Resolves to `{ lat, lng, accuracyMeters, isApproximate }`, or rejects with an `AppError`.
- * Shows the system prompt when permission is missing, so call it only after an explanation.
+ * `shouldPrompt` shows the system prompt when permission is missing, so it follows an explanation.
  */
-export async function getDevicePosition(locationService) {
+export async function getDevicePosition(locationService, { shouldPrompt = false } = {}) {
   let permission = await locationService.getPermission();
-  if (permission.status !== 'granted') {
+  if (shouldPrompt && permission.status !== 'granted') {
     permission = await locationService.requestPermission();
   }
   if (permission.status !== 'granted') {
