@@ -60,8 +60,14 @@ function AudienceNavigator({ audience }) {
           }}
         >
           {homeRouteName === 'Tabs' && <Stack.Screen name="Tabs" component={TabNavigator} />}
-          {listScreens(audience).map(({ name, component, options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={options} />
+          {listScreens(audience).map(({ name, component, options, getId }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={options}
+              getId={getId}
+            />
           ))}
         </Stack.Navigator>
       </SheetProvider>

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { invalidateOperations } from '../../services/queryCache';
 import { useOperationMutation } from '../useOperationMutation';
 import { useOperationQuery } from '../useOperationQuery';
 
@@ -7,10 +8,16 @@ import { useOperationQuery } from '../useOperationQuery';
 export function useFamilyInvite(groupId) {
   const queryClient = useQueryClient();
   const input = { groupId };
-  const onSuccess = result => queryClient.setQueryData(['getFamilyInvite', input], result);
+  const mutationOptions = {
+    onSuccess: result => queryClient.setQueryData(['getFamilyInvite', input], result),
+    // If only the response was lost, the code on screen no longer works.
+    onError() {
+      invalidateOperations(queryClient, ['getFamilyInvite']);
+    },
+  };
   return {
     inviteQuery: useOperationQuery('getFamilyInvite', input, { isPersisted: true }),
-    renewal: useOperationMutation('createFamilyInvite', { onSuccess }),
-    revocation: useOperationMutation('revokeFamilyInvite', { onSuccess }),
+    renewal: useOperationMutation('createFamilyInvite', mutationOptions),
+    revocation: useOperationMutation('revokeFamilyInvite', mutationOptions),
   };
 }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useOpenProposals } from '../../hooks/family/useProposals';
+import { invalidateOperations } from '../../services/queryCache';
 
 const DEPENDENT_OPERATIONS = ['getFamilyMarkers', 'listClosedProposals'];
 
@@ -12,7 +13,7 @@ export function ProposalWatcher() {
   const stateKey = proposals?.map(({ id, isAvailable }) => `${id}:${isAvailable}`).join();
 
   useEffect(() => {
-    DEPENDENT_OPERATIONS.forEach(name => queryClient.invalidateQueries({ queryKey: [name] }));
+    invalidateOperations(queryClient, DEPENDENT_OPERATIONS);
   }, [queryClient, stateKey]);
   return null;
 }

@@ -43,7 +43,7 @@ function ProposeForm({ candidateUserId, card, groups }) {
 
   function openProposal({ proposalId }) {
     allowLeaving();
-    navigation.replace('Proposal', { proposalId });
+    if (navigation.isFocused()) navigation.replace('Proposal', { proposalId });
   }
   const submission = useSubmitProposal(candidateUserId, { onSuccess: openProposal });
   const { error } = submission;

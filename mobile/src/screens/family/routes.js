@@ -18,7 +18,13 @@ export const familyRoutes = {
       audiences: [AUDIENCE.SIGNED_OUT, AUDIENCE.ONBOARDING, ...GROUP_AUDIENCES],
     },
     { name: 'FamilyGroup', component: FamilyGroupScreen, audiences: GROUP_AUDIENCES },
-    { name: 'Proposal', component: ProposalScreen, audiences: GROUP_AUDIENCES },
+    {
+      name: 'Proposal',
+      component: ProposalScreen,
+      audiences: GROUP_AUDIENCES,
+      // Another proposal opens above this one, which may hold an unsent comment.
+      getId: ({ params }) => params.proposalId,
+    },
     { name: 'FamilyInvite', component: FamilyInviteScreen, audiences: [AUDIENCE.MEMBER] },
     { name: 'Propose', component: ProposeScreen, audiences: [AUDIENCE.MEMBER] },
   ],
