@@ -28,6 +28,8 @@ export function ConfirmSheet({
       <Button
         label={cancelLabel ?? t('common.cancel')}
         variant="neutral"
+        // A request that has been sent cannot be cancelled.
+        disabled={isLoading}
         onPress={() => onClose()}
       />
     </>

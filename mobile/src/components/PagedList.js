@@ -7,6 +7,7 @@ import { useRefreshControlProps } from '../hooks/useRefreshControlProps';
 import { createStyles } from '../styles/createStyles';
 import { Divider } from './Divider';
 import { ErrorNotice } from './ErrorNotice';
+import { ListCell } from './ListCell';
 import { ListSkeleton } from './ListSkeleton';
 import { QueryBoundary } from './QueryBoundary';
 import { Spinner } from './Spinner';
@@ -61,6 +62,7 @@ export function PagedList({
     <FlashList
       data={listItems}
       keyExtractor={keyExtractor}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
         <>

@@ -30,7 +30,7 @@ export function ReportReviewScreen({ navigation, route }) {
 
   function finishReport() {
     showToast(t('moderation.report.resolved'));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const dismissal = useModerationAction('resolveReport', { onSuccess: finishReport });

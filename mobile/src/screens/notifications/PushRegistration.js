@@ -9,6 +9,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useMarkItemsRead } from '../../hooks/notifications/useInbox';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { invalidateOperations } from '../../services/queryCache';
 import { getNotificationRoute, isKnownNotification } from './notificationTargets';
 
 const PHOTO_NOTIFICATION_TYPES = ['photoApproved', 'photoRemoved'];
@@ -48,7 +49,7 @@ export function PushRegistration() {
       markItemsRead.mutate([item.id]);
       openRoute(getNotificationRoute(item));
     } else if (PHOTO_NOTIFICATION_TYPES.includes(item.type)) {
-      queryClient.invalidateQueries({ queryKey: ['getOwnPhotos'] });
+      invalidateOperations(queryClient, ['getOwnPhotos']);
     }
   });
 
