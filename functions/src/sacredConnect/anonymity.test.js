@@ -141,6 +141,16 @@ describe('reports and blocks', () => {
     expect(JSON.stringify(exportedData)).not.toMatch(new RegExp(`${peer.userId}|Rohan`));
   });
 
+  test('a card block after both have revealed ends the match', async () => {
+    const { viewer, peer, pairId } = await createMutualPair(backend);
+    await respondToCard(backend, viewer, 'reveal');
+    await respondToCard(backend, peer, 'reveal');
+
+    await reportAndBlock(viewer);
+
+    expect((await backend.getDocument(`conversations/${pairId}`)).status).toBe('ended');
+  });
+
   test("a card block also removes the other's card", async () => {
     const { viewer, peer } = await createSacredPair(backend);
 

@@ -11,6 +11,7 @@ import { checkRateLimit } from '../core/rateLimits.js';
 import { createSignature } from '../core/signing.js';
 import { createReport } from '../moderation/createReport.js';
 import { queueNotification } from '../notifications/queueNotification.js';
+import { separateMembers } from '../safety/separateMembers.js';
 import { REPORT_RATE_LIMIT } from '../safety/submitReport.js';
 import { writePairs } from './cards.js';
 import { createCardUnavailableError, findCardUserIds, readPairs } from './pairs.js';
@@ -50,12 +51,20 @@ function runAction(context, userIds, action) {
   });
 }
 
-function blockCard(context, userIds) {
-  return context.db.runTransaction(async transaction => {
+async function blockCard(context, userIds) {
+  const isRevealed = await context.db.runTransaction(async transaction => {
     const [pair] = await readPairs(transaction, context, [userIds]);
-    if (!pair.storedCandidate) return;
+    if (!pair.storedCandidate) return false;
     await writePairs(transaction, context, [{ ...pair, candidate: closePair(pair.candidate) }]);
+    return pair.candidate.state === 'revealed';
   });
+  // The other member revealed while the report was being written, so there is a match to end.
+  if (isRevealed) {
+    await separateMembers(context, {
+      peerId: getPeerId(userIds, context.userId),
+      shouldBlock: true,
+    });
+  }
 }
 
 /** The response is always empty; the caller learns the result from their own card. */
@@ -69,7 +78,7 @@ export const respondToSacredCard = {
   },
 };
 
-/** A card block removes both cards for good. Any other effect would identify the person. */
+/** A card block removes both cards for good. Before a reveal, more would identify the person. */
 export const reportSacredCard = {
   accessLevel: ACCESS_LEVEL.MEMBER,
   inputSchema: reportInputSchema.extend({ cardId: documentIdSchema }),
