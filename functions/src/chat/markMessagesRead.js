@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { ACCESS_LEVEL } from '../core/accessLevels.js';
 import { getConversationRef, getMessagesRef, readVisibleConversation } from './conversations.js';
-import { calculateUnreadFields } from './unreadCounts.js';
+import { countUnreadMessages, createUnreadFields } from './unreadCounts.js';
 
 // Timestamp.valueOf() returns a string that sorts in time order at full precision.
 function getLatestTimestamp(timestamps) {
@@ -41,17 +41,22 @@ export const markMessagesRead = {
         ...conversation.readCursors,
         [userId]: getLatestTimestamp(seenTimestamps),
       };
-      // The peer's count is left to syncConversation, which notifies them when it rises.
-      const unreadFields = await calculateUnreadFields(context, { ...conversation, readCursors }, [
-        userId,
-      ]);
+      // A message after the newest synced one has a pending trigger, which will count it.
+      const newestSyncedId = conversation.recentMessages?.at(-1)?.id;
+      const unreadCount = unreadMessages.some(({ id }) => id === newestSyncedId)
+        ? 0
+        : await countUnreadMessages(context, { ...conversation, readCursors }, userId);
 
       for (const message of unreadMessages) {
         transaction.update(message.ref, { readAt: clock.getTime() });
       }
       transaction.update(getConversationRef(context, conversationId), {
         readCursors,
-        ...unreadFields,
+        // The peer's count is left to syncConversation, which notifies them when it rises.
+        ...createUnreadFields(conversation, {
+          ...conversation.unreadCounts,
+          [userId]: unreadCount,
+        }),
       });
     });
   },

@@ -5,7 +5,7 @@ import { getPeerId } from '@toran/domain/pairId';
 
 import { queueNotification } from '../notifications/queueNotification.js';
 import { getConversationRef, getMessagesRef } from './conversations.js';
-import { calculateUnreadFields } from './unreadCounts.js';
+import { countUnreadMessages, createUnreadFields } from './unreadCounts.js';
 
 // Every row of the conversation list carries its recent messages, so their text is bounded.
 const MAX_RECENT_TEXT_LENGTH = MAX_LENGTH.message;
@@ -45,6 +45,16 @@ async function loadLastMessageFields(context, conversationId) {
   };
 }
 
+async function loadUnreadFields(context, conversation) {
+  const entries = await Promise.all(
+    conversation.visibleToIds.map(async userId => [
+      userId,
+      await countUnreadMessages(context, conversation, userId),
+    ])
+  );
+  return createUnreadFields(conversation, Object.fromEntries(entries));
+}
+
 function notifyRecipients(transaction, context, conversation, { unreadCounts, unreadByIds }) {
   const recipientIds = unreadByIds.filter(
     userId => unreadCounts[userId] > (conversation.unreadCounts[userId] ?? 0)
@@ -74,7 +84,7 @@ export const syncConversation = {
 
       const [lastMessageFields, unreadFields] = await Promise.all([
         loadLastMessageFields(context, conversationId),
-        calculateUnreadFields(context, conversation, conversation.visibleToIds),
+        loadUnreadFields(context, conversation),
       ]);
       const changes = { ...lastMessageFields, ...unreadFields };
       if (isDeepStrictEqual({ ...conversation, ...changes }, conversation)) return;
