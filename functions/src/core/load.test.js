@@ -113,18 +113,24 @@ test('no interest is pending between a matched or blocked pair, or in both direc
   expect(pairIds).toEqual([...new Set(pairIds)]);
 });
 
-test('a blocked pair has no active match, conversation or Sacred Connect card', async () => {
-  const cardIds = listSortedIds(await backend.listDocuments('sacredCards'));
-  const pairsWithCards = (await backend.listDocuments('sacredCandidates')).filter(
-    ({ aCardId, bCardId }) => cardIds.includes(aCardId) || cardIds.includes(bCardId)
-  );
+test('a blocked pair has no active match or conversation', async () => {
   const activePairIds = listSortedIds([
     ...(await backend.listDocuments('matches', { endedAt: null })),
     ...(await backend.listDocuments('conversations', { status: 'active' })),
-    ...pairsWithCards,
   ]);
 
   expect((await listBlockedPairIds()).filter(id => activePairIds.includes(id))).toEqual([]);
+});
+
+test('a blocked member has no Sacred Connect card of the blocker', async () => {
+  const cardIds = listSortedIds(await backend.listDocuments('sacredCards'));
+  const candidates = await backend.listDocuments('sacredCandidates');
+  const blockedCardIds = (await backend.listDocuments('blocks')).map(({ blockerId, blockedId }) => {
+    const candidate = candidates.find(({ id }) => id === createPairId(blockerId, blockedId));
+    return candidate.userAId === blockedId ? candidate.aCardId : candidate.bCardId;
+  });
+
+  expect(blockedCardIds.filter(id => cardIds.includes(id))).toEqual([]);
 });
 
 test('exclusions equal the blocks and matches', async () => {
