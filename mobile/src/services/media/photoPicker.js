@@ -35,6 +35,11 @@ export async function capturePhoto() {
     await ImagePicker.launchCameraAsync({
       mediaTypes: 'images',
       cameraType: ImagePicker.CameraType.front,
+    }).catch(error => {
+      // Below Android 10 the picker also asks for the storage permission.
+      throw error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+        ? new AppError('PHOTO_STORAGE_DENIED')
+        : error;
     })
   );
 }

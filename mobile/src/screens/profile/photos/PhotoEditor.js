@@ -15,7 +15,11 @@ import { AddPhotoSheet } from './AddPhotoSheet';
 import { PhotoActionsSheet } from './PhotoActionsSheet';
 import { PhotoGrid } from './PhotoGrid';
 
-const PERMISSION_ERROR_CODES = ['PHOTO_LIBRARY_DENIED', 'PHOTO_CAMERA_DENIED'];
+const PERMISSION_ERROR_CODES = [
+  'PHOTO_LIBRARY_DENIED',
+  'PHOTO_CAMERA_DENIED',
+  'PHOTO_STORAGE_DENIED',
+];
 
 function PickerError({ error }) {
   const { t } = useTranslation();
