@@ -1,3 +1,4 @@
+import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { getPorts, LOOPBACK_HOST, PROJECT_ID } from '../ports.js';
@@ -17,6 +18,8 @@ export function getStackConfig() {
     portOffset,
     ports,
     publicHost,
+    // Emptied at each start.
+    stateDirectory: path.join(os.tmpdir(), `toran-stack-${portOffset}`),
     listenHost: lanHost ? '0.0.0.0' : LOOPBACK_HOST,
     appUrl: process.env.TORAN_APP_URL ?? `http://localhost:${ports.app}`,
     functionsUrl: `http://${publicHost}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`,

@@ -1,5 +1,4 @@
 import { mkdir, rm } from 'node:fs/promises';
-import os from 'node:os';
 import path from 'node:path';
 import { MailDev } from 'maildev';
 import { startFileServer } from '../fileServer/startFileServer.js';
@@ -25,10 +24,9 @@ export async function startStack({
   emulatorNames = ['auth', 'firestore', 'functions'],
   isSingleProcess = true,
 } = {}) {
-  const { ports, portOffset, listenHost } = getStackConfig();
+  const { ports, stateDirectory, listenHost } = getStackConfig();
   await checkPrerequisites(ports);
 
-  const stateDirectory = path.join(os.tmpdir(), `toran-stack-${portOffset}`);
   await rm(stateDirectory, { recursive: true, force: true });
   await mkdir(stateDirectory, { recursive: true });
 
