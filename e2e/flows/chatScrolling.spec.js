@@ -64,7 +64,7 @@ test('loads an earlier page without moving the visible messages', async ({ backe
 });
 
 const QUOTE_CASES = [
-  { description: 'at the top of the loaded page', laterMessageCount: 28 },
+  { description: 'at the top of the loaded page', laterMessageCount: 29 },
   { description: 'one page back', laterMessageCount: 60 },
   { description: 'two pages back', laterMessageCount: 160 },
 ];

@@ -35,5 +35,6 @@ export function useQuoteJump({ listRef, rows, loadOlder }) {
   return {
     targetId: target?.messageId,
     jumpToMessage: useCallback(messageId => setTarget({ messageId }), []),
+    cancelJump: useCallback(() => setTarget(null), []),
   };
 }

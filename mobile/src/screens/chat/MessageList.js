@@ -102,7 +102,7 @@ export function MessageList({
   const listKey = useListKey(messagesQuery);
   const firstLayoutProps = useRenderAfterFirstLayout(listKey);
   const rows = useMemo(() => createMessageRows(messages, { hasOlder }), [messages, hasOlder]);
-  const { targetId, jumpToMessage } = useQuoteJump({ listRef, rows, loadOlder });
+  const { targetId, jumpToMessage, cancelJump } = useQuoteJump({ listRef, rows, loadOlder });
   const { isAwayFromLatest, handleScroll } = useScrollPosition(listRef, messages.at(-1));
   useScrollOnKeyboardShow(listRef, isAwayFromLatest);
   const setVisibleIds = useReadReceipts(conversationId, messages);
@@ -114,6 +114,11 @@ export function MessageList({
     ({ viewableItems }) => setVisibleIds(viewableItems.map(({ item }) => item?.id)),
     [setVisibleIds]
   );
+
+  function scrollToLatest() {
+    cancelJump();
+    listRef.current.scrollToEnd({ animated: false });
+  }
 
   function renderRow({ item: { type, time, message, quotedMessage, isGroupStart } }) {
     if (type === 'day') return <DaySeparator time={time} />;
@@ -155,6 +160,7 @@ export function MessageList({
         onStartReached={loadOlder}
         onStartReachedThreshold={0.5}
         onScroll={handleScroll}
+        onScrollBeginDrag={cancelJump}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
         keyboardShouldPersistTaps="handled"
@@ -179,7 +185,7 @@ export function MessageList({
           label={t('chat.scrollToLatest')}
           variant="surface"
           badgeCount={unreadCount}
-          onPress={() => listRef.current.scrollToEnd({ animated: true })}
+          onPress={scrollToLatest}
           style={[styles.floating, styles.scrollToLatest]}
         />
       )}
