@@ -40,6 +40,8 @@ export const inviteCodeFormSchema = z.strictObject({
 export const relationFormSchema = z.strictObject({ relation: z.enum(RELATIONS, 'relation') });
 
 /** What an account with no profile gives when it joins its first group. */
+export const relativeNameFormSchema = z.strictObject({ firstName: firstNameSchema });
+
 export const relativeFormSchema = relationFormSchema.extend({
   firstName: firstNameSchema,
   isAdult: z.literal(true, 'adultConfirmation'),

@@ -91,6 +91,10 @@ test('settings of a family-only account', async ({ backend, openApp }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page.getByRole('button', { name: 'Become a member' })).toBeVisible();
   await captureScreen(page, 'settings-family');
+
+  await page.getByRole('button', { name: 'Change your name' }).click();
+  await expect(page.getByLabel('Your first name')).toBeVisible();
+  await captureScreen(page, 'settings-family-name');
 });
 
 test('settings of a moderator', async ({ backend, openApp }) => {

@@ -23,6 +23,7 @@ const OPERATION_NAMES_BY_ACCESS_LEVEL = {
     'joinFamilyGroup',
     'leaveFamilyGroup',
     'listClosedProposals',
+    'renameRelative',
     'reorderOwnPhotos',
   ],
   member: [

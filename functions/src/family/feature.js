@@ -8,6 +8,7 @@ import * as inviteOperations from './inviteOperations.js';
 import { invite } from './invitePage.js';
 import * as joinOperations from './joinOperations.js';
 import { proposalPhoto } from './proposalPhoto.js';
+import { renameRelative } from './renameRelative.js';
 import * as votingOperations from './votingOperations.js';
 
 export const familyFeature = {
@@ -18,6 +19,7 @@ export const familyFeature = {
     ...proposalCreationOperations,
     ...votingOperations,
     ...cardOperations,
+    renameRelative,
   },
   jobs: { finalizeFamilyRecords },
   pages: { invite, proposalPhoto },

@@ -17,14 +17,16 @@ import { HelpSection } from './HelpSection';
 import { LANGUAGE_NAMES } from './languageNames';
 import { LinkRow } from './LinkRow';
 import { PrivacySection } from './PrivacySection';
+import { RelativeNameRow } from './RelativeNameRow';
 import { SignOutRow } from './SignOutRow';
 
-function FamilySection({ canBecomeMember }) {
+function FamilySection({ isRelative }) {
   const { t } = useTranslation();
   return (
     <ListGroup title={t('tabs.family')}>
+      {isRelative && <RelativeNameRow />}
       <LinkRow title={t('settings.family.join')} icon="ticket-outline" routeName="JoinFamily" />
-      {canBecomeMember && (
+      {isRelative && (
         <LinkRow
           title={t('settings.family.becomeMember')}
           caption={t('settings.family.becomeMemberCaption')}
@@ -102,7 +104,7 @@ export function SettingsScreen({ route }) {
       <AccountSummary isMember={isMember} />
       {isMember && <PrivacySection />}
       <AppSection hasNotifications={isPersonalAccount} />
-      {isPersonalAccount && <FamilySection canBecomeMember={isRelative} />}
+      {isPersonalAccount && <FamilySection isRelative={isRelative} />}
       <HelpSection />
       <AccountSection hasSignInMethods={isPersonalAccount || audience === AUDIENCE.MODERATOR} />
       <Footnote

@@ -124,3 +124,15 @@ test('a family-only account opens onboarding from Settings', async () => {
 
   expect(await screen.findByLabelText('Step 1 of 5')).toBeOnTheScreen();
 });
+
+test('a family-only account changes its name', async () => {
+  const account = await backend.createRelative();
+  await renderApp({ account });
+  await pressControl('tab', 'Settings');
+  await pressControl('button', 'Change your name');
+
+  fireEvent.changeText(await screen.findByLabelText('Your first name'), 'Hansaben');
+  await pressControl('button', 'Save');
+
+  await waitUntilStored(`users/${account.userId}`, { firstName: 'Hansaben' });
+});
