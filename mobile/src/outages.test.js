@@ -114,7 +114,9 @@ test('with Functions stopped, a vote keeps its comment and succeeds on retry', a
   const { voters, proposalId } = await createOpenProposal(backend, { voterCount: 2 });
   await renderStoppableApp(voters[0]);
   await pressEnabledButton('Give your opinion');
+  await pressEnabledButton('Add a comment (optional)');
   await typeText('Or write your own', 'He seems kind.');
+  await pressEnabledButton('Done');
   services.functions.stop();
 
   await pressEnabledButton('Approve');
