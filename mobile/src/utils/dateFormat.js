@@ -4,34 +4,22 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { getCalendars } from 'expo-localization';
 
-const FORMAT_OPTIONS = {
-  // With `hour12`, Hermes selects h11 or h24 for some locales and prints 0:30 pm or 24:30.
-  time12Hour: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-  time24Hour: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
-  dayAndMonth: { day: 'numeric', month: 'long' },
-  shortDayAndMonth: { day: 'numeric', month: 'short' },
-  fullDate: { day: 'numeric', month: 'long', year: 'numeric' },
-  calendarDate: { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' },
-  month: { month: 'long', timeZone: 'UTC' },
-};
+// With `hour12`, Hermes selects h11 or h24 for some locales and prints 0:30 pm or 24:30.
+const TIME_12_HOUR_OPTIONS = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+const TIME_24_HOUR_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
 
 // Constructing an Intl.DateTimeFormat is slow on Hermes, and every message row formats a time.
-const formatterCache = new Map();
+const timeFormatterCache = new Map();
 
-function getFormatOptions(formatName) {
-  if (formatName !== 'time') return FORMAT_OPTIONS[formatName];
-  const { time12Hour, time24Hour } = FORMAT_OPTIONS;
-  return getCalendars()[0]?.uses24hourClock === false ? time12Hour : time24Hour;
-}
-
-function getFormatter(languageCode, formatName) {
-  const key = `${languageCode}:${formatName}`;
-  if (!formatterCache.has(key)) {
+function getTimeFormatter(languageCode) {
+  if (!timeFormatterCache.has(languageCode)) {
     // The English catalog is British English.
     const locale = languageCode === 'en' ? 'en-GB' : languageCode;
-    formatterCache.set(key, new Intl.DateTimeFormat(locale, getFormatOptions(formatName)));
+    const is12Hour = getCalendars()[0]?.uses24hourClock === false;
+    const options = is12Hour ? TIME_12_HOUR_OPTIONS : TIME_24_HOUR_OPTIONS;
+    timeFormatterCache.set(languageCode, new Intl.DateTimeFormat(locale, options));
   }
-  return formatterCache.get(key);
+  return timeFormatterCache.get(languageCode);
 }
 
 function splitDuration(durationMs, round) {
@@ -42,10 +30,19 @@ function splitDuration(durationMs, round) {
 
 /** Returns formatters that take epoch milliseconds and use the device's time zone. */
 export function createDateFormat(t, languageCode) {
-  const formatWith = (formatName, time) => getFormatter(languageCode, formatName).format(time);
+  // Month names are in the catalogs, because Intl gives Sinhala the names of the lunar months.
+  function formatDateWith(patternKey, monthKey, time) {
+    const date = new Date(time);
+    const month = t(`${monthKey}.${date.getMonth() + 1}`);
+    return t(patternKey, { day: date.getDate(), month, year: date.getFullYear() });
+  }
 
-  const formatTime = time => formatWith('time', time);
-  const formatDate = time => formatWith(isThisYear(time) ? 'dayAndMonth' : 'fullDate', time);
+  const formatTime = time => getTimeFormatter(languageCode).format(time);
+  const formatFullDate = time => formatDateWith('dates.fullDate', 'dates.month', time);
+  const formatDate = time =>
+    isThisYear(time)
+      ? formatDateWith('dates.dayAndMonth', 'dates.month', time)
+      : formatFullDate(time);
 
   function formatDay(time) {
     if (isToday(time)) return t('dates.today');
@@ -62,13 +59,15 @@ export function createDateFormat(t, languageCode) {
     /** Today, 14:35 */
     formatDateTime: time => t('dates.dateTime', { day: formatDay(time), time: formatTime(time) }),
     /** 21 March 1995, from `YYYY-MM-DD`, in every time zone */
-    formatCalendarDate: date => formatWith('calendarDate', Date.parse(`${date}T00:00:00Z`)),
+    formatCalendarDate: date => formatFullDate(Date.parse(`${date}T12:00:00`)),
     /** March, from 3 */
-    formatMonthName: month => formatWith('month', Date.UTC(2000, month - 1, 1)),
+    formatMonthName: month => t(`dates.month.${month}`),
     /** 14:35, Yesterday or 9 Jan */
     formatListTime(time) {
       if (isToday(time)) return formatTime(time);
-      return isYesterday(time) ? t('dates.yesterday') : formatWith('shortDayAndMonth', time);
+      return isYesterday(time)
+        ? t('dates.yesterday')
+        : formatDateWith('dates.dayAndMonth', 'dates.shortMonth', time);
     },
     /** 5 h, from a duration */
     formatDuration(durationMs) {
