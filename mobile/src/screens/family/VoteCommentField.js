@@ -6,9 +6,9 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { FormTextField } from '../../components/FormTextField';
 import { SelectField } from '../../components/SelectField';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
 import { useFormField } from '../../hooks/useFormField';
 import { createStyles } from '../../styles/createStyles';
 import { joinFacts } from '../discover/memberText';
@@ -56,10 +56,11 @@ export function VoteCommentField({ control }) {
             />
           ))}
         </View>
-        <TextField
+        {/* A value passed through the sheet's portal would arrive a render late and move the caret. */}
+        <FormTextField
+          control={control}
+          name="comment"
           label={t('family.vote.commentLabel')}
-          value={comment.value}
-          onChangeText={comment.onChange}
           maxLength={maxLength}
           multiline
         />
