@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@toran/domain/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,9 +19,12 @@ function listOfferedCards({ mutualCards, newCards, waitingCards }, selectedCardI
 }
 
 /** Returns true from a Connect until the listeners report whether it was mutual. */
-function isAwaitingConnectResult({ variables, isError }, cards) {
+function isAwaitingConnectResult({ variables, isError }, { newCards, mutualCards, waitingCards }) {
   if (variables?.action !== 'connect' || isError) return false;
-  return !cards.some(({ id, state }) => id === variables.cardId && state !== 'new');
+  const isConnectedCard = ({ id }) => id === variables.cardId;
+  // A full page of waiting cards does not report one more.
+  if (waitingCards.length === PAGE_SIZE) return newCards.some(isConnectedCard);
+  return ![...mutualCards, ...waitingCards].some(isConnectedCard);
 }
 
 /** Chooses the `card` to show from `useSacredCards`' data, and returns the `response` mutation. */
@@ -45,7 +49,7 @@ export function useCardDeck(cardGroups) {
   if (
     isDecisionOffered &&
     card.id !== selectedCardId &&
-    !isAwaitingConnectResult(response, cards)
+    !isAwaitingConnectResult(response, cardGroups)
   ) {
     setSelectedCardId(card.id);
   }
