@@ -58,9 +58,9 @@ for (const variant of MAIN_VARIANTS.filter(candidate => candidate !== VARIANTS.d
     await expectCallText(page, 'Rohan', t);
     await captureScreen(page, 'call-incoming');
 
+    await writePeerSignal(backend, callId, pair.caller, { isCameraOn: false });
     await pressCallControl(page, 'accept', t);
     await expectConnected(page);
-    await writePeerSignal(backend, callId, pair.caller, { isCameraOn: false });
     await expectCallText(page, t('calls.peerCameraOff', { name: 'Rohan' }), t);
     await captureScreen(page, 'call-video-peer-camera-off');
 

@@ -210,6 +210,8 @@ export function createCallSession({ call, signaling, createMedia, audio, onChang
 
     async accept() {
       if (state.phase !== CALL_PHASE.RINGING) return;
+      // Replaces the ring timeout, which would not end the call on the server.
+      setPhaseTimeout(() => endCall(CALL_PHASE.MISSED), RING_TIMEOUT_MS);
       updateState({ phase: CALL_PHASE.CONNECTING });
       audio.stopRingtone();
       await openDevices();
