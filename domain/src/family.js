@@ -39,9 +39,9 @@ export const inviteCodeFormSchema = z.strictObject({
 /** What an account that already has a name and a confirmed age gives when it joins a group. */
 export const relationFormSchema = z.strictObject({ relation: z.enum(RELATIONS, 'relation') });
 
-/** What an account with no profile gives when it joins its first group. */
 export const relativeNameFormSchema = z.strictObject({ firstName: firstNameSchema });
 
+/** What an account with no profile gives when it joins its first group. */
 export const relativeFormSchema = relationFormSchema.extend({
   firstName: firstNameSchema,
   isAdult: z.literal(true, 'adultConfirmation'),

@@ -28,6 +28,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges) {
   }
 
   function discardChanges() {
+    allowLeaving();
     setBlockedAction(null);
     navigation.dispatch(blockedAction);
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { CancelledError, useQueryClient } from '@tanstack/react-query';
 import { getPeerIdFromPairId } from '@toran/domain/pairId';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
@@ -24,6 +24,12 @@ function useOutboxConnection(outbox) {
     outbox?.setOnline(isOnline);
     return () => outbox?.setOnline(false);
   }, [outbox, isOnline, isForeground]);
+}
+
+function logRemovalError(error) {
+  // The user's own block has removed the data, and the pending check with it.
+  if (error instanceof CancelledError) return;
+  logger.logWarning('an ended conversation was not removed from device storage', error);
 }
 
 function useEndedConversationCleanup(chatStore, conversations) {
@@ -56,9 +62,7 @@ function useEndedConversationCleanup(chatStore, conversations) {
     const knownIds = new Set([...previousIdsRef.current, ...chatStore.getConversationIds()]);
     previousIdsRef.current = listedIds;
     const unlistedIds = [...knownIds].filter(id => !listedIds.includes(id));
-    Promise.all(unlistedIds.map(removeIfEnded)).catch(error =>
-      logger.logWarning('an ended conversation was not removed from device storage', error)
-    );
+    Promise.all(unlistedIds.map(removeIfEnded)).catch(logRemovalError);
   });
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,8 @@ export function SignOutRow() {
   const { t } = useTranslation();
   const { signOut } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
+  // Firebase signs out only after its check of the saved session, which can be slow.
+  const mutation = useMutation({ mutationFn: signOut });
 
   return (
     <>
@@ -24,7 +27,9 @@ export function SignOutRow() {
         title={t('settings.signOut.title')}
         message={t('settings.signOut.message')}
         confirmLabel={t('settings.signOut.confirm')}
-        onConfirm={signOut}
+        isLoading={mutation.isPending}
+        error={mutation.error}
+        onConfirm={mutation.mutate}
       />
     </>
   );
