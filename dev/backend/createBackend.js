@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { createContext } from '@toran/functions/core/createContext';
 import { dispatchOperation } from '@toran/functions/core/dispatchOperation';
 import { JOBS, OPERATIONS, TRIGGERS } from '@toran/functions/core/features';
@@ -29,7 +30,9 @@ export function createBackend({
   for (const name of ['FIRESTORE_EMULATOR_HOST', 'FIREBASE_AUTH_EMULATOR_HOST']) {
     if (!process.env[name]) throw new Error(`${name} is not set; expected an emulator address`);
   }
-  const app = initializeApp({ projectId }, createRandomId());
+  // See fetchOnNewConnection.js for why connections are not reused.
+  const httpAgent = new Agent({ keepAlive: false });
+  const app = initializeApp({ projectId, httpAgent }, createRandomId());
   const db = getFirestore(app);
   retryClosedTransactions(db);
   const context = createContext({ db, auth: getAuth(app), config, clock, objectStore, mailer });

@@ -1,3 +1,4 @@
+import { fetchOnNewConnection } from '../stack/fetchOnNewConnection.js';
 import { createUploadSignature, FILE_SERVER_SECRET } from './signatures.js';
 
 /** Returns an object store backed by the file server at `baseUrl`. */
@@ -11,7 +12,7 @@ export function createFileServerObjectStore({ baseUrl }) {
       authorization: `Bearer ${FILE_SERVER_SECRET}`,
       'content-type': 'application/octet-stream',
     };
-    const response = await fetch(url, { method, headers, body });
+    const response = await fetchOnNewConnection(url, { method, headers, body });
     if (!response.ok && response.status !== 404) {
       throw new Error(`${method} ${url} failed with status=${response.status}`);
     }

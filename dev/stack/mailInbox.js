@@ -1,10 +1,11 @@
+import { fetchOnNewConnection } from './fetchOnNewConnection.js';
 import { waitUntil } from './processes.js';
 import { getStackConfig } from './stackConfig.js';
 
 const SIGN_IN_CODE_PATTERN = /\b\d{6}\b/;
 
 async function findNewestCodeMail(address) {
-  const response = await fetch(`${getStackConfig().mailInboxUrl}/api/email`);
+  const response = await fetchOnNewConnection(`${getStackConfig().mailInboxUrl}/api/email`);
   const mails = await response.json();
 
   return mails
@@ -20,6 +21,6 @@ export async function readSignInCode(address) {
     description: `a sign-in code for address=${address}`,
   });
   // MailDev marks a mail as read when it is fetched by id.
-  await fetch(`${getStackConfig().mailInboxUrl}/api/email/${mail.id}`);
+  await fetchOnNewConnection(`${getStackConfig().mailInboxUrl}/api/email/${mail.id}`);
   return mail.text.match(SIGN_IN_CODE_PATTERN)[0];
 }

@@ -1,5 +1,6 @@
 import { TestEnvironment } from 'jest-environment-node';
 import { createStackBackend } from '../backend/createStackBackend.js';
+import { fetchOnNewConnection } from '../stack/fetchOnNewConnection.js';
 import { readSignInCode } from '../stack/mailInbox.js';
 import { getStackConfig } from '../stack/stackConfig.js';
 
@@ -31,7 +32,14 @@ export default class AppTestEnvironment extends TestEnvironment {
       readSignInCode,
       loadFixtures: name => import(`../fixtures/${name}.js`),
       // jest-expo replaces these with stubs.
-      networkGlobals: { fetch, Headers, Request, Response, AbortController, AbortSignal },
+      networkGlobals: {
+        fetch: fetchOnNewConnection,
+        Headers,
+        Request,
+        Response,
+        AbortController,
+        AbortSignal,
+      },
     };
   }
 
