@@ -4,8 +4,13 @@ import {
   captureQueryStates,
   refuseListeners,
 } from '../support/captureQueryStates.js';
-import { test } from '../support/index.js';
-import { pressButton } from '../support/pageActions.js';
+import { captureScreen, expect, test } from '../support/index.js';
+import {
+  interceptOperation,
+  interceptRequests,
+  pressButton,
+  waitForText,
+} from '../support/pageActions.js';
 
 const REFUSED_COLLECTION_IDS = [
   'checkIns',
@@ -45,6 +50,50 @@ test('loading and error states behind Settings', async ({ backend, openApp }) =>
     operationName: 'listBlockedMembers',
     openScreen: () => pressButton(page, 'Blocked people'),
   });
+});
+
+test('loading and error states of the match screen', async ({ backend, openApp }) => {
+  const [account, peer] = await Promise.all([backend.createMember(), backend.createMember()]);
+  await backend.callOperation(account, 'sendInterest', { userId: peer.userId });
+  const page = await openApp({ account });
+  await page.getByRole('tablist').waitFor();
+
+  await captureQueryStates(page, 'interests-match', {
+    operationName: 'getProfile',
+    async openScreen() {
+      await backend.callOperation(peer, 'acceptInterest', { userId: account.userId });
+      const actions = page.getByRole('button', { name: 'Keep browsing' }).locator('..');
+      await expect(actions).toHaveCSS('opacity', '1');
+    },
+  });
+});
+
+test('loading and error states of the profile editors', async ({ backend, openApp }) => {
+  let cities;
+  let photos;
+  const page = await openApp({
+    account: await backend.createMember(),
+    async beforeLoad(newPage) {
+      cities = await interceptRequests(newPage, /cities.*\.tsv/);
+      photos = await interceptOperation(newPage, 'getOwnPhotos');
+    },
+  });
+  await pressButton(page, 'Profile and settings');
+  await pressButton(page, 'Edit profile');
+
+  await pressButton(page, /^Photos/);
+  await captureScreen(page, 'profile-photos-loading');
+  photos.failRequests();
+  await waitForText(page, 'We couldn’t load this');
+  await captureScreen(page, 'profile-photos-error');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /^Where you live/);
+  await page.getByRole('searchbox').fill('Toronto');
+  await captureScreen(page, 'profile-city-loading');
+  cities.failRequests();
+  await waitForText(page, 'We couldn’t load this');
+  await captureScreen(page, 'profile-city-error');
 });
 
 test('loading and error states of the moderator’s lists', async ({ backend, openApp }) => {

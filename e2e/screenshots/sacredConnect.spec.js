@@ -56,7 +56,9 @@ test('Sacred Connect from connect to match', async ({ backend, openApp }) => {
     account,
     await createPortraitMember(backend, 'man-02', { tradition: 'sikh' }),
   ]);
+  await page.getByRole('button', { name: 'Connect', exact: true }).waitFor();
   await respondToCard(backend, peer, 'connect');
+  await page.getByRole('button', { name: /You both chose to connect/ }).click();
   await captureState(page, 'You both chose to connect', 'sacred-mutual');
   await page.getByRole('button', { name: 'Reveal' }).click();
   await captureState(page, 'You’re ready to reveal', 'sacred-reveal-sent');

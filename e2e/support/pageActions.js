@@ -10,19 +10,22 @@ export async function waitForText(page, text) {
 }
 
 /**
- * Leaves every request for `operationName` pending. `failRequests` aborts those and all later
- * ones; `restoreRequests` removes the interception.
+ * Leaves every request to `urlPattern` whose body contains `bodyText` pending. `failRequests` aborts
+ * those and all later ones; `restoreRequests` removes the interception.
  */
-export async function interceptOperation(page, operationName) {
+export async function interceptRequests(page, urlPattern, bodyText = '') {
   let failRequests;
   const failure = new Promise(resolve => {
     failRequests = resolve;
   });
   const handleRoute = route =>
-    route.request().postData()?.includes(`"${operationName}"`)
+    (route.request().postData() ?? '').includes(bodyText)
       ? failure.then(() => route.abort())
       : route.fallback();
-  const urlPattern = `**/${getFunctionName(operationName)}`;
   await page.route(urlPattern, handleRoute);
   return { failRequests, restoreRequests: () => page.unroute(urlPattern, handleRoute) };
+}
+
+export function interceptOperation(page, operationName) {
+  return interceptRequests(page, `**/${getFunctionName(operationName)}`, `"${operationName}"`);
 }

@@ -91,6 +91,7 @@ const BRAND_COLORS = {
   onPrimary: '#A31D48',
   primaryTint: 'rgba(255, 255, 255, 0.16)',
   accent: '#F2A11B',
+  accentTint: '#5A0F28',
 };
 
 const SHARED_TOKENS = {
