@@ -56,5 +56,9 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 120_000,
+  // The first test of each platform also transforms the whole app.
+  testTimeout: 300_000,
+  // One file at a time, in a worker that restarts before the files' leftover modules fill the heap.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1500MB',
 };
